@@ -1,0 +1,19 @@
+const NATIVE_PRESET_TESTS = ['<rootDir>/**/*.test.tsx', '<rootDir>/src/phone/**/*.test.ts'];
+const UNTRANSPILED_PACKAGES = ['react-native', '@react-native', 'expo', '@expo', '@mhpdev'];
+
+module.exports = {
+  projects: [
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,dev,tools}/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/src/phone/'],
+    },
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: NATIVE_PRESET_TESTS,
+      transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    },
+  ],
+};
