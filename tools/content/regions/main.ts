@@ -1,0 +1,14 @@
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { runCommand } from '../runCommand';
+import { writeJsonRows } from '../writeJsonRows';
+import { buildRegions } from './buildRegions';
+
+const DEFAULT_OUTPUT_PATH = path.join(__dirname, '../../../src/content/data/regions.json');
+
+runCommand(async () => {
+  const { values } = parseArgs({ options: { output: { type: 'string', default: DEFAULT_OUTPUT_PATH } } });
+  const regions = buildRegions();
+  await writeJsonRows(values.output, regions);
+  return `Wrote ${regions.length} regions to ${values.output}.`;
+});
