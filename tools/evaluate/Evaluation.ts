@@ -1,0 +1,32 @@
+import type { Report } from '../replay/Report';
+
+/** One row of the table. */
+export interface Result {
+  /** The recording or data set. */
+  subject: string;
+  metric: string;
+  measured: string;
+  /** What the specification's rules give when taken literally. */
+  baseline?: string;
+  /** Absent for a figure that is only reported. */
+  target?: {
+    description: string;
+    isMet: boolean;
+    /** Why the target is known to be missed. The table shows the miss and its reason, and the run still passes. */
+    knownShortfall?: string;
+  };
+}
+
+export interface EvaluationContext {
+  /** Holds `recordings/`, `signals/` and `content/`. */
+  dataDirectory: string;
+  /** Runs the whole app on a recording, as `npm run replay` does. */
+  replay(recordingDirectory: string): Promise<Report>;
+}
+
+/** A unit of work. Evaluations run in parallel processes and share no state. */
+export interface Evaluation {
+  /** Unique; the command line's filter matches it. */
+  name: string;
+  run(context: EvaluationContext): Result[] | Promise<Result[]>;
+}
