@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZE, SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/useTheme';
+
+interface ScreenProps {
+  children: ReactNode;
+  background?: 'background' | 'surface';
+  /** Fixed above the content. */
+  header?: ReactNode;
+  /** Fixed below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** False for content that scrolls by itself, such as a list. It then gets no margins. */
+  isScrollable?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+/** Keeps a screen's content clear of the system bars and the keyboard. */
+export function Screen({
+  children,
+  background = 'background',
+  header,
+  footer,
+  isScrollable = true,
+  contentStyle,
+}: ScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+  const contentEnd = { paddingBottom: SPACING.xxl + (footer ? 0 : insets.bottom) };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors[background] }]}>
+      <View style={[styles.fill, safeArea]}>
+        {header}
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, styles.content, contentEnd, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.fill, contentStyle]}>{children}</View>
+        )}
+        {footer && (
+          <View
+            style={[styles.column, styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}
+          >
+            {footer}
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: SIZE.maxContentWidth, alignSelf: 'center' },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.screenMargin },
+  footer: { paddingHorizontal: SPACING.screenMargin, paddingTop: SPACING.md, gap: SPACING.buttonGap },
+});

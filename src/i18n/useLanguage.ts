@@ -1,0 +1,8 @@
+import { createContext, use } from 'react';
+import type { Language } from '../devices/Speaker';
+
+export const LanguageContext = createContext<Language>('en');
+
+export function useLanguage(): Language {
+  return use(LanguageContext);
+}

@@ -1,0 +1,16 @@
+export type TabName = 'home' | 'history' | 'advice' | 'menu';
+
+export type PermissionProblem =
+  'locationDenied' | 'locationApproximate' | 'locationOff' | 'noGpsHardware' | 'cameraDenied';
+
+/** A screen above the tabs. Routes are plain data: two routes with equal fields are the same screen. */
+export type Route =
+  | { name: 'drive' }
+  | { name: 'mountCheck'; next: 'drive' | 'back' }
+  | { name: 'emergency' }
+  | { name: 'tripSummary'; tripId: string }
+  | { name: 'tripDetail'; tripId: string }
+  | { name: 'clipPlayer'; clipId: string }
+  | { name: 'article'; articleId: string }
+  | { name: 'permissionHelp'; problem: PermissionProblem }
+  | { name: 'diagnostics' };
