@@ -1,0 +1,42 @@
+import type { Coordinates } from '../../devices/LocationProvider';
+
+/** After any event the same type is held off for 3 s, so a shorter break does not end the spell. */
+const HOLD_OFF_MS = 3_000;
+
+export interface CloseFollowEpisode {
+  type: 'closeFollow';
+  /** Time, speed and position are those of the onset. */
+  timestampMs: number;
+  speedMps: number | null;
+  position: Coordinates | null;
+  /** The shortest gap of the spell, in seconds. */
+  magnitude: number;
+}
+
+/** Merges the frames of one close-following spell into one event, reported when the spell is over. */
+export class CloseFollowEpisodes {
+  private episode: CloseFollowEpisode | null = null;
+  private lastCloseMs = 0;
+
+  constructor(private readonly onEpisode: (episode: CloseFollowEpisode) => void) {}
+
+  addCloseFrame(
+    timestampMs: number,
+    timeGapS: number,
+    speedMps: number | null,
+    position: Coordinates | null,
+  ): void {
+    this.episode ??= { type: 'closeFollow', timestampMs, speedMps, position, magnitude: timeGapS };
+    this.episode.magnitude = Math.min(this.episode.magnitude, timeGapS);
+    this.lastCloseMs = timestampMs;
+  }
+
+  update(timestampMs: number): void {
+    if (timestampMs - this.lastCloseMs >= HOLD_OFF_MS) this.finish();
+  }
+
+  finish(): void {
+    if (this.episode) this.onEpisode(this.episode);
+    this.episode = null;
+  }
+}

@@ -1,0 +1,147 @@
+import { createStore } from 'zustand/vanilla';
+import { SpeedLock } from '../analysis/location/SpeedLock';
+import { EgoEstimator } from '../analysis/motion/EgoEstimator';
+import type { Facility } from '../content/facilities/Facility';
+import { findNearbyFacility } from '../content/facilities/findNearbyFacility';
+import { findRegion } from '../content/regions/findRegion';
+import type { Region } from '../content/regions/Region';
+import type { Devices } from '../devices/Devices';
+import type { LocationFix } from '../devices/LocationProvider';
+import type { Unsubscribe } from '../devices/Subscription';
+import { LOCATION_TIMEOUT_MS, SensorWatchdog } from '../drive/SensorWatchdog';
+import { DEFAULT_SETTINGS } from '../storage/settingsSchema';
+import type { DriveController } from './DriveController';
+
+const TICK_INTERVAL_MS = 1_000;
+/** A prefecture needs no precise fix, such as the first one indoors, but a cached one may be from elsewhere. */
+const MAX_REGION_FIX_AGE_MS = 60_000;
+
+export interface WhereaboutsState {
+  /** The last accepted fix while it is fresh. */
+  position: LocationFix | null;
+  hasFix: boolean;
+  /** Location is permitted and switched on. */
+  isLocationAvailable: boolean;
+  region: Region | null;
+  /** A facility to offer now: never while moving, and once for each facility and launch. */
+  nearbyFacility: { facility: Facility; distanceM: number } | null;
+  /** Above 5 km/h outside a drive. */
+  isLocked: boolean;
+}
+
+const WITHOUT_FIX = { position: null, hasFix: false, nearbyFacility: null, isLocked: false };
+
+/** Follows the phone's position outside a drive, while the app is in front. */
+export class Whereabouts {
+  readonly store = createStore<WhereaboutsState>(() => ({
+    ...WITHOUT_FIX,
+    isLocationAvailable: false,
+    region: null,
+  }));
+  private readonly dismissedFacilityIds = new Set<string>();
+  private isStarted = false;
+  private stopTracking: Unsubscribe | null = null;
+
+  constructor(
+    private readonly devices: Devices,
+    private readonly drive: DriveController,
+  ) {}
+
+  start(): Unsubscribe {
+    const subscriptions = [
+      this.devices.status.isInForeground.subscribe(() => void this.refresh()),
+      this.drive.store.subscribe(() => void this.refresh()),
+    ];
+    this.isStarted = true;
+    void this.refresh();
+    return () => {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      this.isStarted = false;
+      this.updateTracking();
+    };
+  }
+
+  /** Reads the permission and the location switch again. */
+  async refresh(): Promise<void> {
+    const { permissions, location } = this.devices;
+    const [permissionState, serviceState] = await Promise.all([
+      permissions.check('location'),
+      location.getServiceState(),
+    ]);
+    this.store.setState({ isLocationAvailable: permissionState === 'granted' && serviceState === 'on' });
+    this.updateTracking();
+  }
+
+  dismissFacility(): void {
+    const { nearbyFacility } = this.store.getState();
+    if (nearbyFacility) this.dismissedFacilityIds.add(nearbyFacility.facility.id);
+    this.store.setState({ nearbyFacility: null });
+  }
+
+  private updateTracking(): void {
+    const isNeeded =
+      this.isStarted &&
+      this.store.getState().isLocationAvailable &&
+      this.devices.status.isInForeground.get() &&
+      this.drive.store.getState().session === null;
+    if (isNeeded) {
+      this.stopTracking ??= this.startTracking();
+    } else if (this.stopTracking) {
+      this.stopTracking();
+      this.stopTracking = null;
+      this.store.setState(WITHOUT_FIX);
+    }
+  }
+
+  private startTracking(): Unsubscribe {
+    const { clock, location } = this.devices;
+    const ignore = (): void => {};
+    const estimator = new EgoEstimator(DEFAULT_SETTINGS, {
+      onRouteFix: ignore,
+      onManoeuvre: ignore,
+      onShock: ignore,
+    });
+    const speedLock = new SpeedLock('idle');
+    const publish = (): void => {
+      const timestampMs = clock.getTimestampMs();
+      const isLocked = speedLock.update(estimator.getState(timestampMs), timestampMs);
+      this.publishPosition(estimator.getPosition(timestampMs), isLocked);
+    };
+    const watchdog = new SensorWatchdog(location, clock, LOCATION_TIMEOUT_MS, (fix) => {
+      const timestampMs = clock.getTimestampMs();
+      estimator.addFix(fix, timestampMs);
+      if (timestampMs - fix.timestampMs <= MAX_REGION_FIX_AGE_MS) this.publishRegion(findRegion(fix));
+      publish();
+    });
+    const tick = (): void => {
+      cancelTick = clock.setTimer(TICK_INTERVAL_MS, tick);
+      watchdog.check();
+      publish();
+    };
+    let cancelTick = clock.setTimer(TICK_INTERVAL_MS, tick);
+    watchdog.start();
+    return () => {
+      cancelTick();
+      watchdog.stop();
+    };
+  }
+
+  /** A stray fix, such as (0, 0), does not clear the region. */
+  private publishRegion(region: Region | null): void {
+    if (region && region.code !== this.store.getState().region?.code) this.store.setState({ region });
+  }
+
+  private publishPosition(position: LocationFix | null, isLocked: boolean): void {
+    const previous = this.store.getState();
+    if (position === previous.position && isLocked === previous.isLocked) return;
+    // Driving off answers the prompt. Otherwise it stays as first shown, so its distance does not jitter.
+    if (isLocked) this.dismissFacility();
+    const nearbyFacility = isLocked ? null : (previous.nearbyFacility ?? this.findNewFacility(position));
+    this.store.setState({ position, hasFix: position !== null, isLocked, nearbyFacility });
+  }
+
+  private findNewFacility(position: LocationFix | null): WhereaboutsState['nearbyFacility'] {
+    const nearby = position && findNearbyFacility(position);
+    return nearby && !this.dismissedFacilityIds.has(nearby.facility.id) ? nearby : null;
+  }
+}

@@ -1,0 +1,63 @@
+import { SpeedLock } from '../analysis/location/SpeedLock';
+import { EgoEstimator, type EgoListener } from '../analysis/motion/EgoEstimator';
+import type { EgoState } from '../analysis/motion/EgoState';
+import { KMH_PER_MPS } from '../analysis/units';
+import type { DriveDevices } from '../devices/Devices';
+import type { LocationFix } from '../devices/LocationProvider';
+import type { MotionSample } from '../devices/MotionSensor';
+import type { Settings } from '../storage/settingsSchema';
+import type { DriveState } from './DriveState';
+import { LOCATION_TIMEOUT_MS, MOTION_TIMEOUT_MS, SensorWatchdog } from './SensorWatchdog';
+
+/** Feeds motion and location to the ego estimator, and restarts either sensor when it goes silent. */
+export class EgoMonitor {
+  readonly estimator: EgoEstimator;
+  private readonly speedLock = new SpeedLock('drive');
+  private readonly motion: SensorWatchdog<MotionSample>;
+  private readonly location: SensorWatchdog<LocationFix>;
+
+  constructor({ clock, motion, location }: DriveDevices, settings: Settings, listener: EgoListener) {
+    const estimator = new EgoEstimator(settings, listener);
+    this.estimator = estimator;
+    this.motion = new SensorWatchdog(motion, clock, MOTION_TIMEOUT_MS, (sample) =>
+      estimator.addMotionSample(sample),
+    );
+    this.location = new SensorWatchdog(location, clock, LOCATION_TIMEOUT_MS, (fix) =>
+      estimator.addFix(fix, clock.getTimestampMs()),
+    );
+  }
+
+  get isMotionStalled(): boolean {
+    return this.motion.isStalled;
+  }
+
+  start(): void {
+    this.motion.start();
+    this.location.start();
+  }
+
+  stop(): void {
+    this.motion.stop();
+    this.location.stop();
+    this.estimator.finish();
+  }
+
+  checkSensors(): void {
+    this.motion.check();
+    this.location.check();
+  }
+
+  /** The system may suspend the sensors in the background, which is no fault. */
+  extendSensorDeadlines(): void {
+    this.motion.extendDeadline();
+    this.location.extendDeadline();
+  }
+
+  getReadouts(ego: EgoState, timestampMs: number): Pick<DriveState, 'speedKmh' | 'position' | 'isLocked'> {
+    return {
+      speedKmh: ego.hasFix && ego.speedMps !== null ? Math.round(ego.speedMps * KMH_PER_MPS) : null,
+      position: this.estimator.getPosition(timestampMs),
+      isLocked: this.speedLock.update(ego, timestampMs),
+    };
+  }
+}
