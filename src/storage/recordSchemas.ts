@@ -1,5 +1,9 @@
 import * as v from 'valibot';
 
+/** Ids are part of keys and file paths. */
+export const RECORD_ID_PATTERN = /^[\w-]+$/;
+
+const recordId = v.pipe(v.string(), v.regex(RECORD_ID_PATTERN));
 const finiteNumber = v.pipe(v.number(), v.finite());
 const nullableNumber = v.nullable(finiteNumber);
 const isoTime = v.pipe(v.string(), v.isoTimestamp());
@@ -14,7 +18,7 @@ const interruptionSchema = v.object({
 
 /** A trip without its route, which is stored in a file of its own. */
 export const tripRecordSchema = v.object({
-  id: v.string(),
+  id: recordId,
   startedAt: isoTime,
   endedAt: v.nullable(isoTime),
   distanceM: finiteNumber,
@@ -29,8 +33,8 @@ export const tripRecordSchema = v.object({
 });
 
 export const drivingEventSchema = v.object({
-  id: v.string(),
-  tripId: v.string(),
+  id: recordId,
+  tripId: recordId,
   type: v.picklist(['hardAccel', 'hardBrake', 'sharpTurn', 'closeFollow', 'speeding', 'impact']),
   t: isoTime,
   lat: nullableNumber,
@@ -41,14 +45,15 @@ export const drivingEventSchema = v.object({
 });
 
 export const clipSchema = v.object({
-  id: v.string(),
-  tripId: v.string(),
+  id: recordId,
+  tripId: recordId,
   cause: v.picklist(['impact', 'minorImpact', 'manual']),
   triggerAt: isoTime,
   startAt: isoTime,
   endAt: isoTime,
+  /** No file exists there while the clip is `failed`, and it is incomplete while `saving`. */
   filePath: v.string(),
-  /** The position of `startAt` in the file: 0, unless a killed recording had to be kept whole. */
+  /** The position of `startAt` in the file: 0, unless a segment had to be kept whole. */
   fileOffsetMs: finiteNumber,
   state: v.picklist(['saving', 'saved', 'partial', 'failed']),
   lat: nullableNumber,
@@ -56,8 +61,8 @@ export const clipSchema = v.object({
 });
 
 export const diagnosisSchema = v.object({
-  id: v.string(),
-  tripId: v.string(),
+  id: recordId,
+  tripId: recordId,
   total: score,
   speed: score,
   accel: score,

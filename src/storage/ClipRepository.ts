@@ -1,0 +1,152 @@
+import type { FileStore } from '../devices/FileStore';
+import { IdSet } from './IdSet';
+import { clipSchema, type Clip, type TraceSample } from './recordSchemas';
+import { serializeRecord, type RecordStore } from './RecordStore';
+import { decodeCell, encodeCell, RowFile } from './RowFile';
+import {
+  CLIP_KEY_PREFIX,
+  getClipIdsKey,
+  getClipKey,
+  getClipTracePath,
+  getClipVideoPath,
+  KEYS,
+} from './storageLayout';
+import type { TripIndex } from './TripIndex';
+
+const TRACE_COLUMN_COUNT = 3;
+const FORCE_SCALE = 1000;
+const SPEED_SCALE = 100;
+
+/** Clip records and their files. Every write throws on failure. */
+export class ClipRepository {
+  private readonly savingIds: IdSet;
+  private readonly deletingIds: IdSet;
+  private readonly unfinishedTripIds: IdSet;
+  private readonly traces: RowFile;
+
+  constructor(
+    private readonly records: RecordStore,
+    private readonly files: FileStore,
+    private readonly index: TripIndex,
+  ) {
+    this.savingIds = new IdSet(records.keyValues, KEYS.savingClipIds);
+    this.deletingIds = new IdSet(records.keyValues, KEYS.deletingClipIds);
+    this.unfinishedTripIds = new IdSet(records.keyValues, KEYS.unfinishedTripIds);
+    this.traces = new RowFile(files, records.problems, TRACE_COLUMN_COUNT);
+  }
+
+  save(clip: Clip): void {
+    const text = serializeRecord(clipSchema, clip);
+    this.writeAndIndex(clip.tripId, () => {
+      this.getIdSet(clip.tripId).add(clip.id);
+      if (clip.state === 'saving') this.savingIds.add(clip.id);
+      this.records.keyValues.set(getClipKey(clip.id), text);
+      if (clip.state !== 'saving') this.savingIds.remove(clip.id);
+    });
+  }
+
+  /** Null when the record is missing or damaged. */
+  get(clipId: string): Clip | null {
+    return this.records.read(getClipKey(clipId), clipSchema);
+  }
+
+  /** Oldest first. */
+  listForTrip(tripId: string): Clip[] {
+    return this.getAll(this.getIdSet(tripId).list());
+  }
+
+  /** Oldest first. Scans every key. */
+  listAll(): Clip[] {
+    return this.getAll(this.records.scanIds(CLIP_KEY_PREFIX));
+  }
+
+  listSaving(): Clip[] {
+    return this.getAll(this.savingIds.list()).filter((clip) => clip.state === 'saving');
+  }
+
+  hasDamagedClip(tripId: string): boolean {
+    const clipIds = this.getIdSet(tripId).list();
+    return clipIds.some((clipId) => this.records.has(getClipKey(clipId)) && !this.get(clipId));
+  }
+
+  appendTrace(clipId: string, samples: TraceSample[]): void {
+    const rows = samples.map(({ offsetMs, forceG, speedKmh }) => [
+      Math.round(offsetMs),
+      encodeCell(forceG, FORCE_SCALE),
+      encodeCell(speedKmh, SPEED_SCALE),
+    ]);
+    this.traces.append(getClipTracePath(clipId), rows);
+  }
+
+  /** In time order; it can extend beyond the clip's video. */
+  readTrace(clip: Pick<Clip, 'id'>): TraceSample[] {
+    const { cells, offsets } = this.traces.read(getClipTracePath(clip.id));
+    const samples: TraceSample[] = [];
+    for (const offset of offsets) {
+      const offsetMs = cells[offset] as number;
+      // An append that failed halfway is repeated in full.
+      if (offsetMs <= (samples.at(-1)?.offsetMs ?? -Infinity)) continue;
+      const forceG = decodeCell(cells[offset + 1], FORCE_SCALE);
+      samples.push({ offsetMs, forceG, speedKmh: decodeCell(cells[offset + 2], SPEED_SCALE) });
+    }
+    return samples;
+  }
+
+  /** Deletes the record, video and trace. Once begun, it is completed at the next launch at the latest. */
+  delete(clipId: string): void {
+    this.deletingIds.add(clipId);
+    const clip = this.get(clipId);
+    if (clip) {
+      // Clips that were kept as a whole segment can share their file.
+      const isShared = this.listForTrip(clip.tripId).some(
+        (other) => other.id !== clipId && other.filePath === clip.filePath,
+      );
+      this.writeAndIndex(clip.tripId, () => {
+        this.getIdSet(clip.tripId).remove(clipId);
+        this.deleteData(clipId, isShared ? null : clip.filePath);
+      });
+    } else {
+      this.deleteData(clipId, null);
+    }
+    this.deletingIds.remove(clipId);
+  }
+
+  /** A step of deleting the trip, which repeats it after a kill. */
+  deleteForTrip(tripId: string): void {
+    for (const clipId of this.getIdSet(tripId).list())
+      this.deleteData(clipId, this.get(clipId)?.filePath ?? null);
+    this.records.keyValues.delete(getClipIdsKey(tripId));
+  }
+
+  finishDeletions(): void {
+    for (const clipId of this.deletingIds.list()) this.delete(clipId);
+  }
+
+  private deleteData(clipId: string, filePath: string | null): void {
+    if (filePath) this.files.delete(filePath);
+    this.files.delete(getClipVideoPath(clipId));
+    this.files.delete(getClipTracePath(clipId));
+    this.savingIds.remove(clipId);
+    this.records.keyValues.delete(getClipKey(clipId));
+  }
+
+  /** An unfinished trip is indexed when it ends, so that a clip costs the same in its tenth hour. */
+  private writeAndIndex(tripId: string, writeRecords: () => void): void {
+    if (this.unfinishedTripIds.has(tripId)) {
+      writeRecords();
+      this.index.publishChange();
+    } else {
+      this.index.update(tripId, writeRecords);
+    }
+  }
+
+  private getAll(clipIds: string[]): Clip[] {
+    return clipIds
+      .flatMap((clipId) => this.get(clipId) ?? [])
+      .sort((a, b) => Date.parse(a.triggerAt) - Date.parse(b.triggerAt));
+  }
+
+  private getIdSet(tripId: string): IdSet {
+    return new IdSet(this.records.keyValues, getClipIdsKey(tripId));
+  }
+}
