@@ -22,7 +22,12 @@ const NATIVE_LIBRARIES = {
   regex: '^(expo|@mhpdev/|react-native-(?!svg$|tab-view$|safe-area-context$))',
   message: 'Only src/phone imports native libraries.',
 };
-const APP_PATTERNS = [DEV_TOOLING, PHONE_ADAPTERS, NATIVE_LIBRARIES];
+const ALL_ICONS = {
+  regex: '^lucide-react-native$',
+  allowTypeImports: true,
+  message: 'Import lucide-react-native/icons/<name>; the root bundles every icon.',
+};
+const APP_PATTERNS = [DEV_TOOLING, PHONE_ADAPTERS, NATIVE_LIBRARIES, ALL_ICONS];
 
 const restrictImports = (files, patterns) => ({
   files,

@@ -13,6 +13,9 @@ module.exports = {
       displayName: 'app',
       preset: '@react-native/jest-preset',
       testMatch: NATIVE_PRESET_TESTS,
+      moduleNameMapper: {
+        '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      },
       transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     },
   ],

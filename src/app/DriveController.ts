@@ -86,7 +86,7 @@ export class DriveController {
         },
       );
     } catch {
-      this.devices.display.setOrientationLock('portrait');
+      this.devices.display.setOrientationLock('any');
       return this.showProblem('storageFailed');
     }
     this.store.setState({ session });
@@ -105,10 +105,10 @@ export class DriveController {
   }
 
   private getStackWithout(name: Route['name']): Route[] {
-    return this.navigation.store.getState().stack.filter((route) => route.name !== name);
+    return this.navigation.getState().stack.filter((route) => route.name !== name);
   }
 
   private setStack(stack: Route[]): void {
-    this.navigation.store.setState({ stack });
+    this.navigation.setState({ stack });
   }
 }
