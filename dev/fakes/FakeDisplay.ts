@@ -1,3 +1,4 @@
+import type { Orientation } from '../../src/devices/Camera';
 import type { Display, OrientationLock } from '../../src/devices/Display';
 import { FakeStream } from './FakeStream';
 
@@ -5,6 +6,8 @@ export class FakeDisplay implements Display {
   isKeptAwake = false;
   isDimmed = false;
   orientationLock: OrientationLock = 'portrait';
+  /** How the phone is mounted. */
+  phoneOrientation: Orientation = 'portrait';
   readonly changes = new FakeStream<void>();
 
   setKeepAwake(isKeptAwake: boolean): void {
@@ -20,5 +23,10 @@ export class FakeDisplay implements Display {
   setOrientationLock(lock: OrientationLock): void {
     this.orientationLock = lock;
     this.changes.emit();
+  }
+
+  async lockToPhoneOrientation(): Promise<Orientation> {
+    this.setOrientationLock('current');
+    return this.phoneOrientation;
   }
 }

@@ -1,3 +1,4 @@
+import type { DetectionFrame } from '../../src/devices/Detection';
 import type { Report } from '../replay/Report';
 
 /** One row of the table. */
@@ -20,8 +21,8 @@ export interface Result {
 export interface EvaluationContext {
   /** Holds `recordings/`, `signals/` and `content/`. */
   dataDirectory: string;
-  /** Runs the whole app on a recording, as `npm run replay` does. */
-  replay(recordingDirectory: string): Promise<Report>;
+  /** Runs the whole app on a recording, as `npm run replay` does. `onFrame` sees each frame that the app gets. */
+  replay(recordingDirectory: string, onFrame?: (frame: DetectionFrame) => void): Promise<Report>;
 }
 
 /** A unit of work. Evaluations run in parallel processes and share no state. */

@@ -1,0 +1,53 @@
+/// <reference types="vite/client" />
+import { createRoot } from 'react-dom/client';
+import { encodeRoadVideo } from '../../../dev/preview/camera/encodeRoadVideo';
+import { createSimulatedPhone } from '../../../dev/preview/createSimulatedPhone';
+import { AppRoot } from '../../../src/AppRoot';
+import { createServices } from '../../../src/app/createServices';
+import { openStorage } from '../../../src/storage/openStorage';
+import type { PrepareContext, ScreenshotState } from '../ScreenshotState';
+import type { ScreenshotPage } from './ScreenshotPage';
+
+/** Long enough for the first render and its effects. */
+const MOUNT_DURATION_MS = 100;
+
+const modules = import.meta.glob<ScreenshotState[]>('../states/*.{ts,tsx}', {
+  eager: true,
+  import: 'states',
+});
+const statesById = new Map<string, ScreenshotState>(
+  Object.entries(modules).flatMap(([filePath, states]) => {
+    const area = filePath.replace(/^.*\/|\.tsx?$/g, '');
+    return states.map((state) => [`${area}/${state.name}`, state] as const);
+  }),
+);
+const page = window as unknown as ScreenshotPage;
+
+page.listStates = () =>
+  Array.from(statesById, ([id, { orientations = ['portrait'], isAlwaysDark = false }]) => ({
+    id,
+    orientations,
+    isAlwaysDark,
+  }));
+
+page.showState = async (id, language, orientation) => {
+  const state = statesById.get(id);
+  if (!state) throw new Error(`There is no state with the id ${id}.`);
+  const { isFirstLaunch = false, position } = state;
+  const { devices, drive } = createSimulatedPhone({ language, orientation, isFirstLaunch, position });
+  const context: PrepareContext = {
+    devices,
+    drive,
+    storage: openStorage(devices.keyValues, devices.files),
+    writeVideo: async (filePath, durationMs) =>
+      devices.files.writeFile(filePath, await encodeRoadVideo(durationMs)),
+  };
+  await state.prepare?.(context);
+
+  const services = createServices(devices);
+  createRoot(document.getElementById('root') as HTMLElement).render(<AppRoot services={services} />);
+  await new Promise((resolve) => setTimeout(resolve, MOUNT_DURATION_MS));
+  const { tap, press, type, swipe, scroll } = page;
+  await state.act?.({ ...context, services, storage: services.storage, tap, press, type, swipe, scroll });
+  await document.fonts.ready;
+};

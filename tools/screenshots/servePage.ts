@@ -1,0 +1,30 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+export interface PageServer {
+  url: string;
+  close(): Promise<void>;
+}
+
+/** Builds the screenshot page with the preview's configuration and serves it. A bundle loads far faster than modules. */
+export async function servePage(): Promise<PageServer> {
+  const { build, preview } = await import('vite');
+  const outDir = await mkdtemp(path.join(tmpdir(), 'screenshots-'));
+  const config = {
+    configFile: path.join(__dirname, '../../dev/vite.config.mts'),
+    root: path.join(__dirname, 'page'),
+    logLevel: 'error' as const,
+    build: { outDir, emptyOutDir: true, reportCompressedSize: false, minify: false },
+    preview: { port: 0 },
+  };
+  await build(config);
+  const server = await preview(config);
+  return {
+    url: server.resolvedUrls?.local[0] ?? '',
+    async close() {
+      await server.close();
+      await rm(outDir, { recursive: true });
+    },
+  };
+}
