@@ -1,0 +1,59 @@
+import { memo, type ReactElement, useCallback, useMemo } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TabView } from 'react-native-tab-view';
+import { useStore } from 'zustand';
+import { useServices } from '../app/ServicesContext';
+import type { TabName } from './Route';
+import { ScreenActiveContext, useIsScreenActive } from './ScreenContext';
+import { TabBar } from './TabBar';
+import { TAB_DEFINITIONS, type TabDefinition } from './tabDefinitions';
+import { useAndroidBack } from './useAndroidBack';
+import { WindowInsetsContext } from './WindowInsetsContext';
+
+const TabScene = memo(function TabScene({ definition }: { definition: TabDefinition }) {
+  return definition.render();
+});
+
+export function Tabs(): ReactElement {
+  const { navigation } = useServices();
+  const tab = useStore(navigation, (state) => state.tab);
+  const isActive = useIsScreenActive();
+  const { width } = useWindowDimensions();
+  const windowInsets = useSafeAreaInsets();
+  const sceneInsets = useMemo(() => ({ ...windowInsets, bottom: 0 }), [windowInsets]);
+
+  const showHome = useCallback(() => navigation.selectTab('home'), [navigation]);
+  useAndroidBack(isActive && tab !== 'home' ? showHome : null);
+
+  function selectTab(selectedTab: TabName): void {
+    Keyboard.dismiss();
+    navigation.selectTab(selectedTab);
+  }
+
+  return (
+    <TabView
+      lazy
+      // A sideways swipe belongs to the rows of History and the chips of Advice.
+      swipeEnabled={false}
+      animationEnabled={false}
+      tabBarPosition="bottom"
+      initialLayout={{ width }}
+      navigationState={{
+        index: TAB_DEFINITIONS.findIndex(({ key }) => key === tab),
+        routes: TAB_DEFINITIONS,
+      }}
+      onIndexChange={(index) => navigation.setState({ tab: TAB_DEFINITIONS[index]?.key ?? tab })}
+      renderTabBar={() => <TabBar selectedTab={tab} onSelect={selectTab} />}
+      renderScene={({ route }) => (
+        <WindowInsetsContext value={windowInsets}>
+          <SafeAreaInsetsContext value={sceneInsets}>
+            <ScreenActiveContext value={isActive && route.key === tab}>
+              <TabScene definition={route} />
+            </ScreenActiveContext>
+          </SafeAreaInsetsContext>
+        </WindowInsetsContext>
+      )}
+    />
+  );
+}
