@@ -1,12 +1,9 @@
-import { getDistanceM } from '../../analysis/location/geodesy';
+import { addOffset, getDistanceM } from '../../analysis/location/geodesy';
 import type { Coordinates } from '../../devices/LocationProvider';
 import bundledFacilities from '../data/facilities.json';
-import { METRES_PER_DEGREE_LATITUDE } from '../metresPerDegree';
 import type { Facility } from './Facility';
 
 const MAX_DISTANCE_M = 500;
-/** Comparing latitudes first spares the trigonometry for all but a few facilities. 1% covers rounding. */
-const MAX_LATITUDE_DIFFERENCE_DEG = (MAX_DISTANCE_M / METRES_PER_DEGREE_LATITUDE) * 1.01;
 
 export interface NearbyFacility {
   facility: Facility;
@@ -18,8 +15,9 @@ export function findNearbyFacility(
   position: Coordinates,
   facilities: readonly Facility[] = bundledFacilities as Facility[],
 ): NearbyFacility | null {
-  const minLat = position.lat - MAX_LATITUDE_DIFFERENCE_DEG;
-  const maxLat = position.lat + MAX_LATITUDE_DIFFERENCE_DEG;
+  // Comparing latitudes first spares the trigonometry for all but a few facilities.
+  const minLat = addOffset(position, { eastM: 0, northM: -MAX_DISTANCE_M }).lat;
+  const maxLat = addOffset(position, { eastM: 0, northM: MAX_DISTANCE_M }).lat;
   let nearest: NearbyFacility | null = null;
   for (const facility of facilities) {
     if (facility.lat < minLat || facility.lat > maxLat) continue;

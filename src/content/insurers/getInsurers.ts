@@ -6,7 +6,7 @@ export interface Insurer {
   id: string;
   name: Record<Language, string>;
   websiteUrl: string;
-  /** The policyholder's account page; absent when no address could be verified. */
+  /** The insurer's page for policyholders' accounts and procedures; absent when none could be verified. */
   accountUrl?: string;
 }
 

@@ -1,15 +1,12 @@
-import { RADIANS_PER_DEGREE } from '../../analysis/units';
+import { addOffset } from '../../analysis/location/geodesy';
 import type { Coordinates } from '../../devices/LocationProvider';
 import regions from '../data/regions.json';
-import { METRES_PER_DEGREE_LATITUDE } from '../metresPerDegree';
 import { decodePolyline, GRID_UNITS_PER_DEGREE, type Ring } from './outline';
 import type { Region } from './Region';
 import { getSquaredDistanceToRing, type GridPoint, isInsideRing } from './ringGeometry';
 
 /** The outlines omit bridges, reclaimed land and small islands, so roads can lie this far outside them. */
 const MAX_OFFSHORE_DISTANCE_M = 5000;
-const MAX_OFFSHORE_GRID_UNITS =
-  (MAX_OFFSHORE_DISTANCE_M / METRES_PER_DEGREE_LATITUDE) * GRID_UNITS_PER_DEGREE;
 
 interface Candidate {
   region: Region;
@@ -17,12 +14,16 @@ interface Candidate {
   rings: number[][];
 }
 
-function isNearBounds({ x, y }: GridPoint, { bounds }: Ring, margin: number): boolean {
+function toGridPoint({ lat, lon }: Coordinates): GridPoint {
+  return { x: lon * GRID_UNITS_PER_DEGREE, y: lat * GRID_UNITS_PER_DEGREE };
+}
+
+function isNearBounds({ x, y }: GridPoint, { bounds }: Ring, margin: GridPoint): boolean {
   return (
-    x >= (bounds[0] as number) - margin &&
-    y >= (bounds[1] as number) - margin &&
-    x <= (bounds[2] as number) + margin &&
-    y <= (bounds[3] as number) + margin
+    x >= (bounds[0] as number) - margin.x &&
+    y >= (bounds[1] as number) - margin.y &&
+    x <= (bounds[2] as number) + margin.x &&
+    y <= (bounds[3] as number) + margin.y
   );
 }
 
@@ -31,12 +32,12 @@ function containsPoint({ rings }: Candidate, point: GridPoint): boolean {
   return rings.filter((vertices) => isInsideRing(point, vertices)).length % 2 === 1;
 }
 
-function findNearestRegion(candidates: Candidate[], point: GridPoint, xScale: number): Region | null {
+function findNearestRegion(candidates: Candidate[], point: GridPoint, margin: GridPoint): Region | null {
   let nearest: Region | null = null;
-  let minSquaredDistance = MAX_OFFSHORE_GRID_UNITS ** 2;
+  let minSquaredDistance = margin.y ** 2;
   for (const { region, rings } of candidates) {
     for (const vertices of rings) {
-      const squaredDistance = getSquaredDistanceToRing(point, vertices, xScale);
+      const squaredDistance = getSquaredDistanceToRing(point, vertices, margin.y / margin.x);
       if (squaredDistance <= minSquaredDistance) {
         nearest = region;
         minSquaredDistance = squaredDistance;
@@ -51,9 +52,11 @@ function findNearestRegion(candidates: Candidate[], point: GridPoint, xScale: nu
  * position are decoded, so there is nothing to prepare at launch and nothing to keep in memory.
  */
 export function findRegion(position: Coordinates): Region | null {
-  const point = { x: position.lon * GRID_UNITS_PER_DEGREE, y: position.lat * GRID_UNITS_PER_DEGREE };
-  const xScale = Math.cos(position.lat * RADIANS_PER_DEGREE);
-  const margin = MAX_OFFSHORE_GRID_UNITS / xScale;
+  const point = toGridPoint(position);
+  const corner = toGridPoint(
+    addOffset(position, { eastM: MAX_OFFSHORE_DISTANCE_M, northM: MAX_OFFSHORE_DISTANCE_M }),
+  );
+  const margin = { x: corner.x - point.x, y: corner.y - point.y };
   const candidates: Candidate[] = [];
   for (const { code, name, rings } of regions) {
     const nearbyRings = rings.filter((ring) => isNearBounds(point, ring, margin));
@@ -64,5 +67,5 @@ export function findRegion(position: Coordinates): Region | null {
     if (containsPoint(candidate, point)) return candidate.region;
     candidates.push(candidate);
   }
-  return findNearestRegion(candidates, point, xScale);
+  return findNearestRegion(candidates, point, margin);
 }

@@ -1,0 +1,11 @@
+import { runCommand } from '../runCommand';
+import { parseArguments, USAGE } from './parseArguments';
+import { updateFacilities } from './updateFacilities';
+
+runCommand(async () => {
+  const options = parseArguments(process.argv.slice(2));
+  if (options === 'help') return USAGE;
+  const { importedCount, keptCount, rejections } = await updateFacilities(options);
+  for (const rejection of rejections) console.warn(`Skipped. ${rejection}`);
+  return `Wrote ${importedCount} sites from Wikidata and ${keptCount} from other sources to ${options.outputPath}.`;
+});
