@@ -26,16 +26,17 @@ export interface FakeDevices extends DriveDevices {
 /** A fresh install in English. Pass an earlier set's `files` and `keyValues` to imitate a relaunch. */
 export function createFakeDevices(overrides: Partial<FakeDevices> = {}): FakeDevices {
   const clock = overrides.clock ?? new VirtualClock();
+  const files = overrides.files ?? new MemoryFileStore();
   return {
     language: 'en',
     clock,
-    camera: new FakeCamera(() => new FakeVideoRecorder(clock)),
+    camera: new FakeCamera(() => new FakeVideoRecorder(clock, files)),
     motion: new FakeStream(),
     location: new FakeLocationProvider(),
     speaker: new FakeSpeaker(clock),
     display: new FakeDisplay(),
     status: new FakeSystemStatus(),
-    files: new MemoryFileStore(),
+    files,
     keyValues: new MemoryKeyValueStore(),
     ...overrides,
   };
