@@ -1,17 +1,22 @@
 import { addOffset } from '../../analysis/location/geodesy';
 import type { Coordinates } from '../../devices/LocationProvider';
 import regions from '../data/regions.json';
-import { decodePolyline, GRID_UNITS_PER_DEGREE, type Ring } from './outline';
 import type { Region } from './Region';
-import { getSquaredDistanceToRing, type GridPoint, isInsideRing } from './ringGeometry';
+import {
+  getSquaredDistanceToRing,
+  GRID_UNITS_PER_DEGREE,
+  type GridPoint,
+  isInsideRing,
+  type Ring,
+} from './ringGeometry';
 
 /** The outlines omit bridges, reclaimed land and small islands, so roads can lie this far outside them. */
 const MAX_OFFSHORE_DISTANCE_M = 5000;
 
 interface Candidate {
   region: Region;
-  /** The decoded rings near the position. */
-  rings: number[][];
+  /** Only those near the position. */
+  rings: Ring[];
 }
 
 function toGridPoint({ lat, lon }: Coordinates): GridPoint {
@@ -29,14 +34,14 @@ function isNearBounds({ x, y }: GridPoint, { bounds }: Ring, margin: GridPoint):
 
 /** A hole is a ring too, so a point in one is inside an even number of rings. */
 function containsPoint({ rings }: Candidate, point: GridPoint): boolean {
-  return rings.filter((vertices) => isInsideRing(point, vertices)).length % 2 === 1;
+  return rings.filter(({ vertices }) => isInsideRing(point, vertices)).length % 2 === 1;
 }
 
 function findNearestRegion(candidates: Candidate[], point: GridPoint, margin: GridPoint): Region | null {
   let nearest: Region | null = null;
   let minSquaredDistance = margin.y ** 2;
   for (const { region, rings } of candidates) {
-    for (const vertices of rings) {
+    for (const { vertices } of rings) {
       const squaredDistance = getSquaredDistanceToRing(point, vertices, margin.y / margin.x);
       if (squaredDistance <= minSquaredDistance) {
         nearest = region;
@@ -47,10 +52,7 @@ function findNearestRegion(candidates: Candidate[], point: GridPoint, margin: Gr
   return nearest;
 }
 
-/**
- * The prefecture that contains `position`, or else the nearest one within 5 km. Only the rings around the
- * position are decoded, so there is nothing to prepare at launch and nothing to keep in memory.
- */
+/** The prefecture that contains `position`, or else the nearest one within 5 km. */
 export function findRegion(position: Coordinates): Region | null {
   const point = toGridPoint(position);
   const corner = toGridPoint(
@@ -60,10 +62,7 @@ export function findRegion(position: Coordinates): Region | null {
   const candidates: Candidate[] = [];
   for (const { code, name, rings } of regions) {
     const nearbyRings = rings.filter((ring) => isNearBounds(point, ring, margin));
-    const candidate = {
-      region: { code, name },
-      rings: nearbyRings.map((ring) => decodePolyline(ring.polyline)),
-    };
+    const candidate = { region: { code, name }, rings: nearbyRings };
     if (containsPoint(candidate, point)) return candidate.region;
     candidates.push(candidate);
   }

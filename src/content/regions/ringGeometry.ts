@@ -1,3 +1,14 @@
+/** Outlines lie on the source's grid of 1/1024 degree, about 100 m. x is longitude and y is latitude. */
+export const GRID_UNITS_PER_DEGREE = 1024;
+
+/** A closed outline in grid units: an island, a mainland or a hole. */
+export interface Ring {
+  /** minX, minY, maxX, maxY. */
+  bounds: number[];
+  /** x0, y0, x1, y1... Hermes loads one flat array of integers much faster than an array for each vertex. */
+  vertices: number[];
+}
+
 /** Grid coordinates of a position, not rounded. */
 export interface GridPoint {
   x: number;

@@ -25,12 +25,9 @@ function createCsv({ validCount = MIN_FACILITY_COUNT, invalidCount = 0 } = {}) {
   return ['name,type,latitude,longitude,source', ...rows, ''].join('\r\n');
 }
 
-function writePreviousSite({ northM = 1000, sourceUrl = 'https://example.com/' } = {}) {
+function writePreviousSite({ northM = 1000, type = 'restArea', sourceUrl = 'https://example.com/' } = {}) {
   const position = addOffset(POSITION, { eastM: 0, northM });
-  writeFileSync(
-    outputPath,
-    JSON.stringify([{ id: 'previous', name: '例', type: 'restArea', ...position, sourceUrl }]),
-  );
+  writeFileSync(outputPath, JSON.stringify([{ id: 'previous', name: '例', type, ...position, sourceUrl }]));
 }
 
 function readOutputIds() {
@@ -97,6 +94,12 @@ describe('updateFacilities', () => {
     writePreviousSite({ northM: 199 });
     await updateFromServer();
     expect(readOutputIds()).not.toContain('previous');
+  });
+
+  it('keeps a roadside station that adjoins an imported parking area', async () => {
+    writePreviousSite({ northM: 50, type: 'roadsideStation' });
+    await updateFromServer();
+    expect(readOutputIds()).toContain('previous');
   });
 
   it('removes an item that Wikidata no longer lists', async () => {

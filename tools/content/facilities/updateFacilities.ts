@@ -61,7 +61,8 @@ function checkPlausibility({ facilities, rejections }: ParsedFacilities, minFaci
 /** Wikidata often has one point for two carriageways, so other sources' sites stay unless it covers them. */
 function selectKeptSites(previous: Facility[], imported: Facility[]): Facility[] {
   return previous.filter((site) => {
-    const distanceM = findNearbyFacility(site, imported)?.distanceM ?? Infinity;
+    const importedOfType = imported.filter(({ type }) => type === site.type);
+    const distanceM = findNearbyFacility(site, importedOfType)?.distanceM ?? Infinity;
     return !site.sourceUrl.startsWith(WIKIDATA_ITEM_URL) && distanceM > SAME_SITE_DISTANCE_M;
   });
 }
