@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 import type { Devices } from '../devices/Devices';
-import type { PermissionName, PermissionState } from '../devices/Permissions';
 import { CALIBRATION_KEYS } from '../drive/calibrationSettings';
 import type { ImpactReference } from '../drive/DriveListener';
 import { DriveSession } from '../drive/DriveSession';
@@ -9,6 +8,7 @@ import type { Route } from '../navigation/Route';
 import type { Storage } from '../storage/openStorage';
 import { findStartProblem, type StartProblem } from './findStartProblem';
 import type { Recovery } from './Recovery';
+import { requestWhenUndetermined } from './requestWhenUndetermined';
 
 interface DriveControllerState {
   /** Null outside a drive. */
@@ -48,11 +48,12 @@ export class DriveController {
     if (session || isStarting) return;
     this.store.setState({ isStarting: true });
     try {
-      await this.requestWhenUndetermined('location');
+      await requestWhenUndetermined(this.devices.permissions, 'location');
       const problem = await findStartProblem(this.devices);
       if (problem) return this.showProblem(problem);
 
-      const isCameraPermitted = (await this.requestWhenUndetermined('camera')) === 'granted';
+      const isCameraPermitted =
+        (await requestWhenUndetermined(this.devices.permissions, 'camera')) === 'granted';
       // Recovery deletes leftover segments, so it must be over before the recorder writes new ones.
       await this.recovery.run();
       const orientation = await this.devices.display.lockToPhoneOrientation();
@@ -66,12 +67,6 @@ export class DriveController {
     } finally {
       this.store.setState({ isStarting: false });
     }
-  }
-
-  private async requestWhenUndetermined(name: PermissionName): Promise<PermissionState> {
-    const { permissions } = this.devices;
-    const state = await permissions.check(name);
-    return state === 'undetermined' ? permissions.request(name) : state;
   }
 
   private startSession(isCameraPermitted: boolean): void {

@@ -4,8 +4,8 @@ import type { Unsubscribe } from '../devices/Subscription';
 import type { Whereabouts } from './Whereabouts';
 
 /**
- * Speaks the region's slogan once for each launch. The region is only resolved outside a drive, and a drive's
- * first announcement stops any speech, so a slogan never plays over an alert.
+ * Speaks the region's slogan once for each launch. Home is covered during a drive, and a drive's first
+ * announcement stops any speech, so a slogan never plays over an alert.
  */
 export class SloganSpeaker {
   private hasSpoken = false;
@@ -15,10 +15,13 @@ export class SloganSpeaker {
     private readonly whereabouts: Whereabouts,
   ) {}
 
-  start(): Unsubscribe {
-    return this.whereabouts.store.subscribe((state, previous) => {
-      if (state.region !== previous.region && !this.hasSpoken) void this.speak();
-    });
+  /** Call while Home is shown, so that the driver sees the slogan that is spoken. */
+  speakOnceRegionIsKnown(): Unsubscribe {
+    const speakOnce = (): void => {
+      if (!this.hasSpoken) void this.speak();
+    };
+    speakOnce();
+    return this.whereabouts.store.subscribe(speakOnce);
   }
 
   /** Resolves to false when the phone cannot speak Japanese. */

@@ -17,7 +17,7 @@ const TICK_INTERVAL_MS = 1_000;
 const MAX_REGION_FIX_AGE_MS = 60_000;
 
 export interface WhereaboutsState {
-  /** The last accepted fix while it is fresh. */
+  /** The last accepted fix, which is out of date unless `hasFix`. */
   position: LocationFix | null;
   hasFix: boolean;
   /** Location is permitted and switched on. */
@@ -29,16 +29,18 @@ export interface WhereaboutsState {
   isLocked: boolean;
 }
 
-const WITHOUT_FIX = { position: null, hasFix: false, nearbyFacility: null, isLocked: false };
+const WITHOUT_FIX = { hasFix: false, nearbyFacility: null, isLocked: false };
 
 /** Follows the phone's position outside a drive, while the app is in front. */
 export class Whereabouts {
   readonly store = createStore<WhereaboutsState>(() => ({
     ...WITHOUT_FIX,
+    position: null,
     isLocationAvailable: false,
     region: null,
   }));
-  private readonly dismissedFacilityIds = new Set<string>();
+  /** By name, because each carriageway of a service area is a facility of its own. */
+  private readonly dismissedFacilityNames = new Set<string>();
   private isStarted = false;
   private stopTracking: Unsubscribe | null = null;
 
@@ -74,7 +76,7 @@ export class Whereabouts {
 
   dismissFacility(): void {
     const { nearbyFacility } = this.store.getState();
-    if (nearbyFacility) this.dismissedFacilityIds.add(nearbyFacility.facility.id);
+    if (nearbyFacility) this.dismissedFacilityNames.add(nearbyFacility.facility.name);
     this.store.setState({ nearbyFacility: null });
   }
 
@@ -133,15 +135,19 @@ export class Whereabouts {
 
   private publishPosition(position: LocationFix | null, isLocked: boolean): void {
     const previous = this.store.getState();
-    if (position === previous.position && isLocked === previous.isLocked) return;
     // Driving off answers the prompt. Otherwise it stays as first shown, so its distance does not jitter.
     if (isLocked) this.dismissFacility();
     const nearbyFacility = isLocked ? null : (previous.nearbyFacility ?? this.findNewFacility(position));
-    this.store.setState({ position, hasFix: position !== null, isLocked, nearbyFacility });
+    this.store.setState({
+      position: position ?? previous.position,
+      hasFix: position !== null,
+      isLocked,
+      nearbyFacility,
+    });
   }
 
   private findNewFacility(position: LocationFix | null): WhereaboutsState['nearbyFacility'] {
     const nearby = position && findNearbyFacility(position);
-    return nearby && !this.dismissedFacilityIds.has(nearby.facility.id) ? nearby : null;
+    return nearby && !this.dismissedFacilityNames.has(nearby.facility.name) ? nearby : null;
   }
 }

@@ -31,8 +31,7 @@ export function createServices(devices: Devices): Services {
 
   function start(): Unsubscribe {
     void recovery.run();
-    const subscriptions = [slogans.start(), whereabouts.start()];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    return whereabouts.start();
   }
 
   return { devices, storage, navigation, recovery, drive, whereabouts, slogans, start };

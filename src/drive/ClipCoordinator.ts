@@ -80,7 +80,7 @@ export class ClipCoordinator {
     if (savingUntilMs === null) {
       return { recorder: this.isStorageLow ? 'lowStorage' : buffer, savingRemainingS: null, hasClipLocation };
     }
-    const savingRemainingS = Math.max(0, Math.ceil((savingUntilMs - timestampMs) / 1000));
+    const savingRemainingS = Math.max(0, Math.round((savingUntilMs - timestampMs) / 100) / 10);
     return { recorder: buffer === 'failed' ? 'failed' : 'saving', savingRemainingS, hasClipLocation };
   }
 

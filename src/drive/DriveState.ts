@@ -35,8 +35,9 @@ export interface DriveState {
   phase: 'ready' | 'running' | 'ending' | 'ended';
   /** Null without a fix. */
   speedKmh: number | null;
-  /** The last accepted fix while it is fresh. */
+  /** The last accepted fix, which is out of date unless `hasFix`. */
   position: LocationFix | null;
+  hasFix: boolean;
   /** Above 5 km/h, or with an unknown speed. */
   isLocked: boolean;
   /** Null while the camera is closed. */
@@ -47,7 +48,7 @@ export interface DriveState {
   alert: AlertType | null;
   notice: DriveNotice | null;
   recorder: RecorderState;
-  /** The time left to record; null when no clip is being saved. */
+  /** The time left to record, to a tenth of a second; null when no clip is being saved. */
   savingRemainingS: number | null;
   hasClipLocation: boolean;
   isDimmed: boolean;
@@ -57,6 +58,7 @@ export const INITIAL_DRIVE_STATE: DriveState = {
   phase: 'ready',
   speedKmh: null,
   position: null,
+  hasFix: false,
   isLocked: true,
   cameraGeometry: null,
   leadBox: null,

@@ -12,6 +12,7 @@ import { LOCATION_TIMEOUT_MS, MOTION_TIMEOUT_MS, SensorWatchdog } from './Sensor
 /** Feeds motion and location to the ego estimator, and restarts either sensor when it goes silent. */
 export class EgoMonitor {
   readonly estimator: EgoEstimator;
+  private lastPosition: LocationFix | null = null;
   private readonly speedLock = new SpeedLock('drive');
   private readonly motion: SensorWatchdog<MotionSample>;
   private readonly location: SensorWatchdog<LocationFix>;
@@ -53,10 +54,15 @@ export class EgoMonitor {
     this.location.extendDeadline();
   }
 
-  getReadouts(ego: EgoState, timestampMs: number): Pick<DriveState, 'speedKmh' | 'position' | 'isLocked'> {
+  getReadouts(
+    ego: EgoState,
+    timestampMs: number,
+  ): Pick<DriveState, 'speedKmh' | 'position' | 'hasFix' | 'isLocked'> {
+    this.lastPosition = this.estimator.getPosition(timestampMs) ?? this.lastPosition;
     return {
       speedKmh: ego.hasFix && ego.speedMps !== null ? Math.round(ego.speedMps * KMH_PER_MPS) : null,
-      position: this.estimator.getPosition(timestampMs),
+      position: this.lastPosition,
+      hasFix: ego.hasFix,
       isLocked: this.speedLock.update(ego, timestampMs),
     };
   }

@@ -1,0 +1,117 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Ambulance from 'lucide-react-native/icons/ambulance';
+import Phone from 'lucide-react-native/icons/phone';
+import Shield from 'lucide-react-native/icons/shield';
+import Siren from 'lucide-react-native/icons/siren';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useServices } from '../../app/ServicesContext';
+import { Icon } from '../../components/Icon';
+import { InlineError } from '../../components/InlineError';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { createTelUrl } from '../../content/phoneNumber/createTelUrl';
+import { emergencyMessages } from '../../i18n/messages/emergencyMessages';
+import { useMessages } from '../../i18n/useMessages';
+import { createStyles } from '../../theme/createStyles';
+import { RADIUS, SIZE, SPACING } from '../../theme/metrics';
+
+const POLICE_NUMBER = '110';
+const AMBULANCE_NUMBER = '119';
+
+export function CallButtons({ isCompact }: { isCompact: boolean }): ReactElement {
+  const { devices, storage } = useServices();
+  const styles = useStyles();
+  const messages = useMessages(emergencyMessages);
+  const insurerPhone = useStore(storage.settings, (settings) => settings.insurerPhone);
+  const [undialledNumber, setUndialledNumber] = useState<string | null>(null);
+
+  function openDialer(number: string): void {
+    setUndialledNumber(null);
+    devices.externalApps.openUrl(createTelUrl(number)).catch(() => setUndialledNumber(number));
+  }
+
+  const shared = { isCompact, onPress: openDialer };
+  return (
+    <View style={styles.buttons}>
+      {undialledNumber && <InlineError message={messages.getDialerError(undialledNumber)} />}
+      <View style={styles.services}>
+        <ServiceButton icon={Siren} label={messages.police} number={POLICE_NUMBER} {...shared} />
+        <ServiceButton icon={Ambulance} label={messages.ambulance} number={AMBULANCE_NUMBER} {...shared} />
+      </View>
+      {insurerPhone && (
+        <Touchable
+          aria-label={`${messages.insurer} ${insurerPhone}`}
+          onPress={() => openDialer(insurerPhone)}
+          style={styles.insurer}
+        >
+          <Icon icon={Shield} />
+          <View style={styles.insurerLabels}>
+            <Text variant={isCompact ? 'headline' : 'title3'}>{messages.insurer}</Text>
+            <Text color="textSecondary" isTabular>
+              {insurerPhone}
+            </Text>
+          </View>
+          <Icon icon={Phone} size={22} isFilled strokeWidth={0} />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+interface ServiceButtonProps {
+  icon: LucideIcon;
+  label: string;
+  number: string;
+  isCompact: boolean;
+  onPress(number: string): void;
+}
+
+function ServiceButton({ icon, label, number, isCompact, onPress }: ServiceButtonProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={`${label} ${number}`}
+      onPress={() => onPress(number)}
+      style={[styles.service, isCompact && styles.compactService]}
+    >
+      <View style={[styles.icons, !isCompact && styles.spaciousIcons]}>
+        <Icon icon={icon} color="onDanger" size={28} />
+        <Icon icon={Phone} color="onDanger" size={22} isFilled strokeWidth={0} />
+      </View>
+      <Text variant="title3" color="onDanger" maxFontSizeMultiplier={1.15}>
+        {label}
+      </Text>
+      <Text variant="display" color="onDanger">
+        {number}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  buttons: { gap: SPACING.buttonGap },
+  services: { flexDirection: 'row', gap: SPACING.buttonGap },
+  service: {
+    flex: 1,
+    padding: SPACING.lg,
+    paddingBottom: SPACING.md,
+    borderRadius: RADIUS.large,
+    backgroundColor: colors.dangerFill,
+  },
+  compactService: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  icons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  spaciousIcons: { marginBottom: SPACING.md },
+  insurer: {
+    minHeight: SIZE.driveTouchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.driveControl,
+    backgroundColor: colors.surface,
+  },
+  insurerLabels: { flex: 1 },
+}));

@@ -1,0 +1,140 @@
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { RADIANS_PER_DEGREE } from '../../analysis/units';
+import { useServices } from '../../app/ServicesContext';
+import { Button } from '../../components/Button';
+import { useControlLayout } from '../../components/camera/useControlLayout';
+import { InlineError } from '../../components/InlineError';
+import { Text } from '../../components/Text';
+import type { CameraGeometry } from '../../devices/Camera';
+import { CALIBRATION_KEYS, getOrientation } from '../../drive/calibrationSettings';
+import { commonMessages } from '../../i18n/messages/commonMessages';
+import { mountCheckMessages } from '../../i18n/messages/mountCheckMessages';
+import { useMessages } from '../../i18n/useMessages';
+import { useIsScreenActive } from '../../navigation/ScreenContext';
+import type { Calibration, Settings } from '../../storage/settingsSchema';
+import { SPACING } from '../../theme/metrics';
+import { MountCamera } from './MountCamera';
+import { MountLegend } from './MountLegend';
+import { useMountCheckCamera } from './useMountCheckCamera';
+import { useMountTilt } from './useMountTilt';
+
+export function MountCheckScreen({ next }: { next: 'drive' | 'back' }): ReactElement {
+  const { storage, drive, navigation } = useServices();
+  const messages = useMessages(mountCheckMessages);
+  const common = useMessages(commonMessages);
+  const { isLandscape, isCompact, padding } = useControlLayout();
+  const isActive = useIsScreenActive();
+  const camera = useMountCheckCamera(isActive, isLandscape);
+  const geometry = useStore(camera.store, (state) => state.geometry);
+  const tilt = useMountTilt(isActive);
+  const [edits, setEdits] = useState<Partial<Settings>>({});
+  const [status, setStatus] = useState<'editing' | 'saveFailed' | 'leaving'>('editing');
+
+  const key = CALIBRATION_KEYS[geometry ? getOrientation(geometry) : 'portrait'];
+  const calibration =
+    geometry &&
+    (edits[key] ?? storage.settings.getState()[key] ?? guessCalibration(geometry, tilt?.pitchDeg ?? 0));
+
+  async function leave(): Promise<void> {
+    setStatus('leaving');
+    await camera.close();
+    if (next === 'drive') await drive.startAfterMountCheck();
+    else navigation.pop();
+  }
+
+  function save(): void {
+    try {
+      storage.updateSettings({ [key]: calibration });
+    } catch {
+      return setStatus('saveFailed');
+    }
+    void leave();
+  }
+
+  const heading = (
+    <View style={styles.heading}>
+      <Text variant={isCompact ? 'title2' : 'title1'} role="heading" maxFontSizeMultiplier={1.2}>
+        {messages.title}
+      </Text>
+      <Text variant={isCompact ? 'callout' : 'body'} color="textSecondary" maxFontSizeMultiplier={1.3}>
+        {messages.instruction}
+      </Text>
+    </View>
+  );
+  const picture = (
+    <MountCamera
+      camera={camera}
+      tilt={tilt}
+      calibration={calibration}
+      onChange={(value) => setEdits({ ...edits, [key]: value })}
+    />
+  );
+  const guidance = (
+    <ScrollView style={isLandscape ? styles.fill : styles.portraitGuidance}>
+      {status === 'saveFailed' ? (
+        <InlineError message={messages.saveFailed} />
+      ) : (
+        <MountLegend isCompact={isCompact} />
+      )}
+    </ScrollView>
+  );
+  const buttons = (
+    <View style={styles.buttons}>
+      <Button
+        label={next === 'drive' ? messages.skip : common.cancel}
+        variant="secondary"
+        size="drive"
+        isDisabled={status === 'leaving'}
+        onPress={() => void leave()}
+        style={styles.skip}
+      />
+      <Button
+        label={common.done}
+        size="drive"
+        isDisabled={!calibration}
+        isBusy={status === 'leaving'}
+        onPress={save}
+        style={styles.fill}
+      />
+    </View>
+  );
+
+  return isLandscape ? (
+    <View style={[styles.screen, styles.landscape, padding]}>
+      {picture}
+      <View style={styles.sidePanel}>
+        {heading}
+        {guidance}
+        {buttons}
+      </View>
+    </View>
+  ) : (
+    <View style={[styles.screen, !isCompact && styles.spacious, padding]}>
+      {heading}
+      {picture}
+      {guidance}
+      {buttons}
+    </View>
+  );
+}
+
+/** Until the driver drags a line, the horizon is where gravity says it is, and the bonnet is out of view. */
+function guessCalibration(geometry: CameraGeometry, pitchDeg: number): Calibration {
+  const horizonPx =
+    geometry.principalPointYPx + geometry.focalLengthPx * Math.tan(pitchDeg * RADIANS_PER_DEGREE);
+  return { horizonY: Math.min(0.8, Math.max(0.2, horizonPx / geometry.heightPx)), bonnetY: 1 };
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, gap: SPACING.buttonGap },
+  spacious: { gap: SPACING.lg },
+  landscape: { flexDirection: 'row', gap: SPACING.lg },
+  sidePanel: { width: 300, gap: SPACING.md },
+  fill: { flex: 1 },
+  heading: { paddingHorizontal: SPACING.xs, gap: 2 },
+  portraitGuidance: { flexGrow: 0, flexShrink: 0, maxHeight: '25%' },
+  buttons: { flexDirection: 'row', gap: SPACING.buttonGap },
+  skip: { minWidth: 120 },
+});
