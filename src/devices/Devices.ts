@@ -1,5 +1,6 @@
 import type { Camera } from './Camera';
 import type { Clock } from './Clock';
+import type { Diagnostics } from './Diagnostics';
 import type { Display } from './Display';
 import type { ExternalApps } from './ExternalApps';
 import type { FileStore } from './FileStore';
@@ -30,4 +31,5 @@ export interface Devices extends DriveDevices {
   permissions: Permissions;
   externalApps: ExternalApps;
   views: NativeViews;
+  diagnostics: Diagnostics;
 }
