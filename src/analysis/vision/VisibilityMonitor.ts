@@ -1,0 +1,38 @@
+import type { DetectionFrame } from '../../devices/Detection';
+import { getSmoothingGain } from './math';
+import type { Visibility } from './RoadObservation';
+
+/** Auto-exposure holds a daylight scene at 0.25 to 0.5; it stays below this only when it runs out of light. */
+const DARK_LUMINANCE = 0.18;
+/** A road scene has edges even at night or in fog. A covered lens shows little more than sensor noise. */
+const BLOCKED_CONTRAST = 0.02;
+/** A vehicle detected this clearly proves that the camera can see, whatever the picture's statistics. */
+const CLEAR_CONFIDENCE = 0.6;
+/** Outlasts a wiper stroke, a bridge's shadow and the exposure's reaction to it. */
+const TIME_CONSTANT_S = 2.5;
+/** The share of recent frames that must show a condition for it to be reported, and to stay reported. */
+const ENTRY_SHARE = 0.7;
+const EXIT_SHARE = 0.3;
+
+/** Tells when the camera cannot be relied on. */
+export class VisibilityMonitor {
+  visibility: Visibility = 'clear';
+  private darkShare = 0;
+  private blockedShare = 0;
+
+  update({ image, detections }: DetectionFrame, elapsedS: number): void {
+    const isInDoubt = image !== null && !detections.some(({ confidence }) => confidence >= CLEAR_CONFIDENCE);
+    const isDark = isInDoubt && image.meanLuminance < DARK_LUMINANCE;
+    const isBlocked = isInDoubt && image.contrast < BLOCKED_CONTRAST;
+    const gain = getSmoothingGain(elapsedS, TIME_CONSTANT_S);
+    this.darkShare += gain * (Number(isDark) - this.darkShare);
+    this.blockedShare += gain * (Number(isBlocked) - this.blockedShare);
+
+    if (this.blockedShare > this.getThreshold('blocked')) this.visibility = 'blocked';
+    else this.visibility = this.darkShare > this.getThreshold('dark') ? 'dark' : 'clear';
+  }
+
+  private getThreshold(visibility: Visibility): number {
+    return this.visibility === visibility ? EXIT_SHARE : ENTRY_SHARE;
+  }
+}

@@ -1,0 +1,130 @@
+import type { Box } from '../../../devices/Detection';
+import type { PathPredictor } from '../PathPredictor';
+import { CAR_ASPECT_RATIO, measureRearFace, type RearFace } from './measureRearFace';
+import { OffsetFilter } from './OffsetFilter';
+import { RangeFilter } from './RangeFilter';
+import type { Sighting } from './Sighting';
+import type { TrackedVehicle } from './TrackedVehicle';
+import { VehicleSize } from './VehicleSize';
+
+/** A wiper blade or a reflection is gone within two frames. */
+const CONFIRMED_SIGHTING_COUNT = 3;
+/** False boxes (wipers, lights at night) score up to 0.42; a clear vehicle by day scores 0.5 to 0.7. */
+const RELIABLE_CONFIDENCE = 0.45;
+const CONFIDENCE_SIGHTING_COUNT = 5;
+/** Bridges two missed frames, but no alert rests on an older sighting. */
+const RELIABLE_UNSEEN_S = 0.45;
+/** The share of the latest movement in the box's velocity, which only guides matching. */
+const BOX_VELOCITY_GAIN = 0.5;
+
+/** One vehicle followed from frame to frame. */
+export class Track implements TrackedVehicle {
+  readonly size = new VehicleSize();
+  sighting: Sighting;
+  face: RearFace;
+  confidence: number;
+  unseenS = 0;
+  private sightingCount = 1;
+  private readonly range: RangeFilter;
+  private readonly offset: OffsetFilter;
+  private sightedDistanceM: number;
+  private boxVelocityXPerS = 0;
+
+  constructor(
+    readonly id: number,
+    sighting: Sighting,
+    path: PathPredictor,
+  ) {
+    const roughDistanceM = measureRearFace(sighting, 0, CAR_ASPECT_RATIO).nominalDistanceM;
+    this.sighting = sighting;
+    this.face = measureRearFace(sighting, path.getHeadingRad(roughDistanceM), CAR_ASPECT_RATIO);
+    this.confidence = sighting.confidence;
+    this.size.addSighting(sighting.vehicleClass, this.face.aspectRatio);
+    this.range = new RangeFilter(this.face.nominalDistanceM, this.face.jitter);
+    this.sightedDistanceM = this.range.distanceM;
+    this.offset = new OffsetFilter(this.measureOffsetM(path), this.distanceM);
+  }
+
+  get nominalDistanceM(): number {
+    return this.range.distanceM;
+  }
+
+  get distanceM(): number {
+    return this.range.distanceM * this.size.scale;
+  }
+
+  get closingSpeedMps(): number {
+    return -this.range.rateMps * this.size.scale;
+  }
+
+  get closingSpeedSigmaMps(): number {
+    return this.range.rateSigmaMps * this.size.scale;
+  }
+
+  get accelerationMps2(): number {
+    return this.range.accelerationMps2 * this.size.scale;
+  }
+
+  get offsetM(): number {
+    return this.offset.offsetM;
+  }
+
+  get offsetRateMps(): number {
+    return this.offset.rateMps;
+  }
+
+  get isConfirmed(): boolean {
+    return this.sightingCount >= CONFIRMED_SIGHTING_COUNT;
+  }
+
+  get isReliable(): boolean {
+    return this.isConfirmed && this.confidence >= RELIABLE_CONFIDENCE && this.unseenS <= RELIABLE_UNSEEN_S;
+  }
+
+  /** The last box, moved and scaled to the present. */
+  getPredictedBox(): Box {
+    const { left, top, right, bottom } = this.sighting.box;
+    const growth = this.sightedDistanceM / this.range.distanceM;
+    const centreX = (left + right) / 2 + this.boxVelocityXPerS * Math.min(this.unseenS, RELIABLE_UNSEEN_S);
+    const centreY = (top + bottom) / 2;
+    const halfWidth = (growth * (right - left)) / 2;
+    const halfHeight = (growth * (bottom - top)) / 2;
+    return {
+      left: centreX - halfWidth,
+      top: centreY - halfHeight,
+      right: centreX + halfWidth,
+      bottom: centreY + halfHeight,
+    };
+  }
+
+  predict(elapsedS: number, egoAccelerationMps2: number): void {
+    // Extrapolating for longer would only amplify the noise in the rates, so a hidden vehicle stays put.
+    if (this.unseenS <= RELIABLE_UNSEEN_S) {
+      this.range.predict(elapsedS, egoAccelerationMps2 / this.size.scale);
+      this.offset.predict(elapsedS);
+    }
+    this.unseenS += elapsedS;
+  }
+
+  update(sighting: Sighting, path: PathPredictor): void {
+    const previous = this.sighting.box;
+    const movementX = (sighting.box.left + sighting.box.right - previous.left - previous.right) / 2;
+    this.boxVelocityXPerS += BOX_VELOCITY_GAIN * (movementX / this.unseenS - this.boxVelocityXPerS);
+    this.sighting = sighting;
+    this.unseenS = 0;
+    this.sightingCount++;
+    this.confidence +=
+      (sighting.confidence - this.confidence) / Math.min(this.sightingCount, CONFIDENCE_SIGHTING_COUNT);
+
+    this.face = measureRearFace(sighting, path.getHeadingRad(this.distanceM), this.size.aspectRatio);
+    this.size.addSighting(sighting.vehicleClass, this.face.aspectRatio);
+    this.range.update(this.face.nominalDistanceM, this.face.jitter);
+    this.sightedDistanceM = this.range.distanceM;
+    this.offset.update(this.measureOffsetM(path), this.distanceM);
+  }
+
+  private measureOffsetM(path: PathPredictor): number {
+    const { distanceM } = this;
+    return this.face.bearing * distanceM - path.getLateralM(distanceM);
+  }
+}

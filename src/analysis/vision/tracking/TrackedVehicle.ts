@@ -1,0 +1,18 @@
+/** What the alert rules know of a vehicle. */
+export interface TrackedVehicle {
+  readonly id: number;
+  /** From the camera to the rear face. */
+  readonly distanceM: number;
+  /** Inversely proportional to the box's size; unlike `distanceM`, unaffected by learning the true size. */
+  readonly nominalDistanceM: number;
+  /** Positive while the distance shrinks. */
+  readonly closingSpeedMps: number;
+  readonly closingSpeedSigmaMps: number;
+  /** Over the road when our own acceleration is known, otherwise relative to us. */
+  readonly accelerationMps2: number;
+  /** From our predicted path to the vehicle's centre; right is positive. */
+  readonly offsetM: number;
+  readonly offsetRateMps: number;
+  /** True when it has been detected often, recently and confidently enough to alert on. */
+  readonly isReliable: boolean;
+}

@@ -1,0 +1,53 @@
+import type { VehicleClass } from '../../../devices/Detection';
+import { clamp } from '../math';
+import { CAR_ASPECT_RATIO } from './measureRearFace';
+
+/** The natural logarithm of each class's size relative to an average car, and its standard deviation. */
+const CLASS_SIZES: Record<VehicleClass, { logScale: number; sigma: number }> = {
+  car: { logScale: 0, sigma: 0.05 },
+  // From a kei truck or a van (1.5 by 1.8 m) to a lorry (2.5 by 3.7 m).
+  truck: { logScale: 0.22, sigma: 0.22 },
+  // From a minibus (2.1 by 2.6 m) to a coach (2.5 by 3.5 m).
+  bus: { logScale: 0.42, sigma: 0.14 },
+  // About 0.8 by 1.4 m, with or without the rider's head in the box.
+  motorcycle: { logScale: -0.57, sigma: 0.2 },
+};
+/** Saloons and hatchbacks are flatter than this. Taller outlines are kei cars, vans, lorries or riders. */
+const ORDINARY_ASPECT_RATIO = 0.95;
+const SIGMA_PER_ASPECT_RATIO = 0.6;
+const MAX_SIGMA = 0.35;
+/** A vehicle's class and shape do not change, so they are averaged over this many sightings. */
+const AVERAGED_SIGHTING_COUNT = 30;
+const MAX_DEVIATION_SIGMAS = 3;
+
+/** What has been learnt of one vehicle's true size, from its class, its shape and where it meets the road. */
+export class VehicleSize {
+  aspectRatio = CAR_ASPECT_RATIO;
+  /** How far the size lies from the class's mean, in units of `sigma`. The ground plane estimator sets it. */
+  deviation = 0;
+  private classLogScale = 0;
+  private classSigma = 0;
+  private classCount = 0;
+  private aspectRatioCount = 0;
+
+  addSighting(vehicleClass: VehicleClass, aspectRatio: number | null): void {
+    const classGain = 1 / Math.min(++this.classCount, AVERAGED_SIGHTING_COUNT);
+    this.classLogScale += classGain * (CLASS_SIZES[vehicleClass].logScale - this.classLogScale);
+    this.classSigma += classGain * (CLASS_SIZES[vehicleClass].sigma - this.classSigma);
+    if (aspectRatio === null) return;
+    const aspectRatioGain = 1 / Math.min(++this.aspectRatioCount, AVERAGED_SIGHTING_COUNT);
+    this.aspectRatio += aspectRatioGain * (aspectRatio - this.aspectRatio);
+  }
+
+  /** The relative spread of sizes among vehicles of this class and shape. */
+  get sigma(): number {
+    const excess = this.aspectRatio - ORDINARY_ASPECT_RATIO;
+    return clamp(CLASS_SIZES.car.sigma + SIGMA_PER_ASPECT_RATIO * excess, this.classSigma, MAX_SIGMA);
+  }
+
+  /** The true distance over the nominal distance. */
+  get scale(): number {
+    const deviation = clamp(this.deviation, -MAX_DEVIATION_SIGMAS, MAX_DEVIATION_SIGMAS);
+    return Math.exp(this.classLogScale + this.sigma * deviation);
+  }
+}
