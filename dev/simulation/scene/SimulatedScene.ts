@@ -1,6 +1,6 @@
 import { clipBox, getArea, getIntersectionArea } from '../../../src/analysis/vision/boxGeometry';
 import { getAnalysedArea } from '../../../src/analysis/vision/detector/getAnalysedArea';
-import { clamp } from '../../../src/analysis/vision/math';
+import { clamp } from '../../../src/analysis/statistics';
 import type { Box, CropWindow, Detection, DetectionFrame } from '../../../src/devices/Detection';
 import { createRandom, type Random } from '../createRandom';
 import { projectVehicle, type SceneCamera } from './projectVehicle';

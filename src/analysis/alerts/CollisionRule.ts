@@ -1,4 +1,5 @@
 import type { EgoState } from '../motion/EgoState';
+import { isStopped } from '../vision/isStopped';
 import type { TrackedVehicle } from '../vision/tracking/TrackedVehicle';
 import { advanceApproach, type Approach, getRequiredDecelerationMps2 } from './approachKinematics';
 import { Debouncer } from './Debouncer';
@@ -47,7 +48,7 @@ function isStoppingShort(lead: TrackedVehicle, ego: EgoState, approach: Approach
 }
 
 function isThreat(lead: TrackedVehicle | null, ego: EgoState): boolean {
-  if (!lead?.isReliable || ego.isStationary) return false;
+  if (!lead?.isReliable || isStopped(ego)) return false;
   const { closingSpeedMps } = lead;
   if (closingSpeedMps < Math.max(MIN_CLOSING_SPEED_MPS, MIN_CLOSING_SIGMAS * lead.closingSpeedSigmaMps)) {
     return false;

@@ -1,5 +1,6 @@
 import type { EgoState } from '../motion/EgoState';
 import { KMH_PER_MPS } from '../units';
+import { isStopped } from '../vision/isStopped';
 import type { TrackedVehicle } from '../vision/tracking/TrackedVehicle';
 
 const MAX_SPEED_MPS = 1 / KMH_PER_MPS;
@@ -36,8 +37,7 @@ export class DepartureRule {
 
   /** Returns true on one frame for each departure that the driver has not followed. */
   update(lead: TrackedVehicle | null, ego: EgoState, elapsedS: number): boolean {
-    const isStopped = ego.isStationary && (ego.speedMps ?? 0) < MAX_SPEED_MPS && !ego.isMountDisturbed;
-    if (!isStopped) {
+    if (!isStopped(ego) || (ego.speedMps ?? 0) >= MAX_SPEED_MPS || ego.isMountDisturbed) {
       this.watchLead(null);
       return false;
     }

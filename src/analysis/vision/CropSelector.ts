@@ -4,7 +4,8 @@ import type { EgoState } from '../motion/EgoState';
 import { convertAngleToX, convertAngleToY, type Mount } from './calibration/Mount';
 import { MODEL_INPUT_HEIGHT_PX, MODEL_INPUT_WIDTH_PX } from './detector/modelShape';
 import { getScaledSizes, type ScaledSize } from './getScaledSizes';
-import { clamp } from './math';
+import { clamp } from '../statistics';
+import { isStopped } from './isStopped';
 import type { PathPredictor } from './PathPredictor';
 
 /** Indices into `getScaledSizes`. */
@@ -60,7 +61,7 @@ export class CropSelector {
   /** Alternates between a wide and a narrow view of the path. */
   searchPath(mount: Mount, path: PathPredictor, ego: EgoState, frameIndex: number): CropWindow {
     const isFast = (ego.speedMps ?? Infinity) > FAR_ZOOM_SPEED_MPS;
-    const zooms = isFast ? [NEAR_ZOOM, FAR_ZOOM] : [ego.isStationary ? STOPPED_ZOOM : NEAR_ZOOM, TOWN_ZOOM];
+    const zooms = isFast ? [NEAR_ZOOM, FAR_ZOOM] : [isStopped(ego) ? STOPPED_ZOOM : NEAR_ZOOM, TOWN_ZOOM];
     const size = this.getSize(zooms[frameIndex % zooms.length] ?? NEAR_ZOOM);
     const bearingRad = Math.atan(path.getLateralM(SEARCH_DISTANCE_M) / SEARCH_DISTANCE_M);
     const belowHorizon = ((0.5 - HORIZON_POSITION) * MODEL_INPUT_HEIGHT_PX) / size.scaledHeightPx;

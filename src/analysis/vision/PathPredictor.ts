@@ -1,5 +1,5 @@
 import type { EgoState } from '../motion/EgoState';
-import { getSmoothingGain } from './math';
+import { getSmoothingWeight } from '../statistics';
 
 /** Averages out steering corrections, which come about once a second, and still follows a bend. */
 const CURVATURE_TIME_CONSTANT_S = 0.6;
@@ -18,7 +18,7 @@ export class PathPredictor {
   update(ego: EgoState, elapsedS: number): void {
     const speedMps = Math.max(ego.speedMps ?? ASSUMED_SPEED_MPS, MIN_SPEED_MPS);
     const curvaturePerM = -(ego.yawRateRadps ?? 0) / speedMps;
-    const gain = getSmoothingGain(elapsedS, CURVATURE_TIME_CONSTANT_S);
+    const gain = getSmoothingWeight(elapsedS, CURVATURE_TIME_CONSTANT_S);
     this.curvaturePerM += gain * (curvaturePerM - this.curvaturePerM);
     this.arcLengthM = speedMps * ARC_DURATION_S;
   }

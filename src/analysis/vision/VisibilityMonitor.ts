@@ -1,5 +1,5 @@
 import type { DetectionFrame } from '../../devices/Detection';
-import { getSmoothingGain } from './math';
+import { getSmoothingWeight } from '../statistics';
 import type { Visibility } from './RoadObservation';
 
 /** Auto-exposure holds a daylight scene at 0.25 to 0.5; it stays below this only when it runs out of light. */
@@ -24,7 +24,7 @@ export class VisibilityMonitor {
     const isInDoubt = image !== null && !detections.some(({ confidence }) => confidence >= CLEAR_CONFIDENCE);
     const isDark = isInDoubt && image.meanLuminance < DARK_LUMINANCE;
     const isBlocked = isInDoubt && image.contrast < BLOCKED_CONTRAST;
-    const gain = getSmoothingGain(elapsedS, TIME_CONSTANT_S);
+    const gain = getSmoothingWeight(elapsedS, TIME_CONSTANT_S);
     this.darkShare += gain * (Number(isDark) - this.darkShare);
     this.blockedShare += gain * (Number(isBlocked) - this.blockedShare);
 

@@ -1,4 +1,5 @@
 import type { EgoState } from '../motion/EgoState';
+import { isStopped } from './isStopped';
 import type { Track } from './tracking/Track';
 
 /** Ten frames a second measure a lead's braking in time; five are enough to notice a new vehicle. */
@@ -22,7 +23,7 @@ function isUrgent({ distanceM, closingSpeedMps }: Track, ego: EgoState): boolean
 
 /** The time between analysed frames, given the nearest vehicle on our path. */
 export function selectInterval(vehicle: Track | null, ego: EgoState, isWarm: boolean): number {
-  if (ego.isStationary || ego.isMountDisturbed) return IDLE_INTERVAL_MS;
+  if (isStopped(ego) || ego.isMountDisturbed) return IDLE_INTERVAL_MS;
   const intervalMs = vehicle && isUrgent(vehicle, ego) ? URGENT_INTERVAL_MS : CRUISING_INTERVAL_MS;
   return isWarm ? WARM_INTERVAL_FACTOR * intervalMs : intervalMs;
 }

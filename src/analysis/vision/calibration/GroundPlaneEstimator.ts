@@ -1,6 +1,6 @@
 import { RADIANS_PER_DEGREE } from '../../units';
 import { type Jacobian, KalmanFilter } from '../KalmanFilter';
-import { clamp } from '../math';
+import { clamp } from '../../statistics';
 import type { Track } from '../tracking/Track';
 
 const HORIZON = 0;

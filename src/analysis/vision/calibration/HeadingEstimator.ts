@@ -1,7 +1,7 @@
 import type { EgoState } from '../../motion/EgoState';
 import { RADIANS_PER_DEGREE } from '../../units';
 import { type Jacobian, KalmanFilter } from '../KalmanFilter';
-import { clamp } from '../math';
+import { clamp } from '../../statistics';
 import type { Track } from '../tracking/Track';
 
 const HEADING = 0;

@@ -2,7 +2,8 @@ import type { CameraGeometry } from '../../../devices/Camera';
 import type { Calibration } from '../../../storage/settingsSchema';
 import type { EgoState } from '../../motion/EgoState';
 import { RADIANS_PER_DEGREE } from '../../units';
-import { clamp } from '../math';
+import { clamp } from '../../statistics';
+import { isStopped } from '../isStopped';
 import { ASSUMED_SPEED_MPS } from '../PathPredictor';
 import type { Track } from '../tracking/Track';
 import { GroundPlaneEstimator } from './GroundPlaneEstimator';
@@ -83,7 +84,7 @@ export class MountCalibrator {
   }
 
   addTracks(tracks: Track[], ego: EgoState, elapsedS: number): void {
-    const travelledM = ego.isStationary ? 0 : (ego.speedMps ?? ASSUMED_SPEED_MPS) * elapsedS;
+    const travelledM = isStopped(ego) ? 0 : (ego.speedMps ?? ASSUMED_SPEED_MPS) * elapsedS;
     this.groundPlane.update(tracks, travelledM);
     this.heading.update(tracks, ego, elapsedS, travelledM);
   }

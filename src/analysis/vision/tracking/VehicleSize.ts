@@ -1,5 +1,5 @@
 import type { VehicleClass } from '../../../devices/Detection';
-import { clamp } from '../math';
+import { clamp } from '../../statistics';
 import { CAR_ASPECT_RATIO } from './measureRearFace';
 
 /** The natural logarithm of each class's size relative to an average car, and its standard deviation. */

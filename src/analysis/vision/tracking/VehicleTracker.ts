@@ -1,6 +1,7 @@
 import type { Box } from '../../../devices/Detection';
 import type { EgoState } from '../../motion/EgoState';
 import { clipBox, getArea, getIntersectionArea } from '../boxGeometry';
+import { isStopped } from '../isStopped';
 import type { PathPredictor } from '../PathPredictor';
 import type { Sighting } from './Sighting';
 import { Track } from './Track';
@@ -51,7 +52,7 @@ export class VehicleTracker {
   }
 
   predict(elapsedS: number, ego: EgoState): void {
-    const confirmedTimeoutS = ego.isStationary ? STATIONARY_TIMEOUT_S : MOVING_TIMEOUT_S;
+    const confirmedTimeoutS = isStopped(ego) ? STATIONARY_TIMEOUT_S : MOVING_TIMEOUT_S;
     this.tracks = this.tracks.filter(
       (track) => track.unseenS + elapsedS <= (track.isConfirmed ? confirmedTimeoutS : UNCONFIRMED_TIMEOUT_S),
     );

@@ -1,4 +1,4 @@
-import { clamp } from '../math';
+import { clamp } from '../../statistics';
 import type { Sighting } from './Sighting';
 
 /** Cars run from a kei car's 1.48 m to about 1.9 m in width, and from 1.3 to 2 m in height. */
