@@ -5,7 +5,7 @@ import type { Unsubscribe } from '../../src/devices/Subscription';
 import type { FakeDevices } from '../fakes/createFakeDevices';
 import { FakeStream } from '../fakes/FakeStream';
 import { SimulatedScene } from './scene/SimulatedScene';
-import { VEHICLE_SIZES } from './scene/vehicleSizes';
+import { VEHICLE_SIZES } from './scene/SceneVehicle';
 import { SimulatedVehicle, type VehicleOptions } from './vehicle/SimulatedVehicle';
 
 /** The camera's frame period. Motion samples arrive in batches of this length, as a busy phone delivers them. */

@@ -1,4 +1,4 @@
-import { VEHICLE_SIZES } from '../../simulation/scene/vehicleSizes';
+import { VEHICLE_SIZES } from '../../simulation/scene/SceneVehicle';
 import type { RoadPainter } from './RoadPainter';
 
 /** The size that the drawing's coordinates assume. */
