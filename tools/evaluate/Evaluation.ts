@@ -31,3 +31,9 @@ export interface Evaluation {
   name: string;
   run(context: EvaluationContext): Result[] | Promise<Result[]>;
 }
+
+/** Tells a worker process which evaluation to run. */
+export interface EvaluationJob {
+  name: string;
+  dataDirectory: string;
+}

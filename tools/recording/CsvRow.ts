@@ -1,9 +1,11 @@
 import { InputError } from './InputError';
 
 const DECIMAL_NUMBER = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+/** Beside decimal commas a point groups thousands, so it is refused rather than guessed at. */
+const DECIMAL_COMMA_NUMBER = /^[+-]?(\d+,?\d*|,\d+)(e[+-]?\d+)?$/i;
 const MAX_QUOTED_LENGTH = 40;
 
-export interface CsvLayout<Column extends string> {
+interface CsvLayout<Column extends string> {
   filePath: string;
   columnIndices: Record<Column, number>;
   /** Spreadsheets separate cells with semicolons where the comma is the decimal separator. */
@@ -25,9 +27,12 @@ export class CsvRow<Column extends string> {
   getNullableNumber(column: Column): number | null {
     const text = this.getText(column);
     if (text === '') return null;
-    const decimal = this.layout.hasDecimalCommas ? text.replace(',', '.') : text;
-    const value = DECIMAL_NUMBER.test(decimal) ? Number(decimal) : NaN;
-    if (!Number.isFinite(value)) throw this.createCellError(column, 'a plain number such as 1234.5');
+    const { hasDecimalCommas } = this.layout;
+    const isNumber = (hasDecimalCommas ? DECIMAL_COMMA_NUMBER : DECIMAL_NUMBER).test(text);
+    const value = isNumber ? Number(text.replace(',', '.')) : NaN;
+    if (!Number.isFinite(value)) {
+      throw this.createCellError(column, `a plain number such as ${hasDecimalCommas ? '1234,5' : '1234.5'}`);
+    }
     return value;
   }
 

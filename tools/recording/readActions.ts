@@ -1,7 +1,9 @@
 import type { ThermalState } from '../../src/devices/SystemStatus';
+import type { CsvRow } from './CsvRow';
 import { readCsv } from './readCsv';
 import { getRowTimestampMs, sortByTimestamp } from './timestamps';
 
+const COLUMNS = ['timestampMs', 'action', 'value'] as const;
 const ACTION_NAMES = ['record', 'callStart', 'callEnd', 'thermalState', 'freeStorageMb'] as const;
 const THERMAL_STATES: ThermalState[] = ['nominal', 'fair', 'serious', 'critical'];
 
@@ -13,17 +15,18 @@ export type Action = { timestampMs: number } & (
 
 /** Reads `actions.csv`. */
 export function readActions(filePath: string): Action[] {
-  const actions = readCsv(filePath, ['timestampMs', 'action', 'value'], (row): Action => {
-    const timestampMs = getRowTimestampMs(row);
-    const name = row.getOption('action', ACTION_NAMES);
-    switch (name) {
-      case 'thermalState':
-        return { timestampMs, name, thermalState: row.getOption('value', THERMAL_STATES) };
-      case 'freeStorageMb':
-        return { timestampMs, name, freeStorageMb: row.getNumberInRange('value', 0, Infinity) };
-      default:
-        return { timestampMs, name };
-    }
-  });
-  return sortByTimestamp(actions);
+  return sortByTimestamp(readCsv(filePath, COLUMNS, parseAction, 'value'));
+}
+
+function parseAction(row: CsvRow<(typeof COLUMNS)[number]>): Action {
+  const timestampMs = getRowTimestampMs(row);
+  const name = row.getOption('action', ACTION_NAMES);
+  switch (name) {
+    case 'thermalState':
+      return { timestampMs, name, thermalState: row.getOption('value', THERMAL_STATES) };
+    case 'freeStorageMb':
+      return { timestampMs, name, freeStorageMb: row.getNumberInRange('value', 0, Infinity) };
+    default:
+      return { timestampMs, name };
+  }
 }

@@ -1,5 +1,5 @@
 import { CsvError, parse, type Options } from 'csv-parse/sync';
-import { CsvRow, type CsvLayout } from './CsvRow';
+import { CsvRow } from './CsvRow';
 import { InputError } from './InputError';
 import { readInputFile } from './readInputFile';
 
@@ -21,23 +21,31 @@ interface Header {
 
 /**
  * Maps each data row with `parseRow`, leaving out blank rows and those for which it returns null. Every one of
- * `columns` must be in the header, in any order and letter case; other columns are ignored.
+ * `columns` must be in the header, in any order and letter case; other columns are ignored. A row may end
+ * before `optionalColumn` when that is the last one.
  */
 export function readCsv<Column extends string, Value>(
   filePath: string,
   columns: readonly Column[],
   parseRow: (row: CsvRow<Column>) => Value | null,
+  optionalColumn?: Column,
 ): Value[] {
   const bytes = readInputFile(filePath);
   const header = findHeader(filePath, bytes, columns);
-  const layout = createLayout(filePath, header, columns);
+  const layout = {
+    filePath,
+    columnIndices: findColumnIndices(filePath, header, columns),
+    hasDecimalCommas: header.delimiter === ';' && bytes.includes(','),
+  };
+  const isLastColumnOptional = header.names.at(-1) === normalizeName(optionalColumn ?? '');
+  const minCellCount = header.names.length - (isLastColumnOptional ? 1 : 0);
   const values: Value[] = [];
   let rowNumber = header.rowNumber;
   const addRow = (cells: string[]): null => {
     rowNumber += 1;
     const cellCount = countCells(cells);
     if (cellCount === 0) return null;
-    if (cellCount > header.names.length || cells.length < header.names.length) {
+    if (cellCount > header.names.length || cells.length < minCellCount) {
       const cause = `has ${cells.length} cells, but the header has ${header.names.length}`;
       throw new InputError(filePath, cause, rowNumber);
     }
@@ -71,11 +79,11 @@ function findHeader(filePath: string, bytes: Buffer, columns: readonly string[])
   return header;
 }
 
-function createLayout<Column extends string>(
+function findColumnIndices<Column extends string>(
   filePath: string,
   header: Header,
   columns: readonly Column[],
-): CsvLayout<Column> {
+): Record<Column, number> {
   const columnIndices = {} as Record<Column, number>;
   for (const column of columns) {
     const name = normalizeName(column);
@@ -86,7 +94,7 @@ function createLayout<Column extends string>(
     }
     columnIndices[column] = index;
   }
-  return { filePath, columnIndices, hasDecimalCommas: header.delimiter === ';' };
+  return columnIndices;
 }
 
 /** Trailing empty cells, which spreadsheets add, do not count. */
