@@ -1,5 +1,6 @@
-/** Pairs of a query and the id of the article that it should find. Written before the articles and the search. */
+/** Pairs of a query and the id of the article that it should find. */
 export const TUNING_QUERIES: [query: string, articleId: string][] = [
+  // Written before the articles and the search.
   ['car wont start just clicking', 'flat-battery'],
   ['left lights on all night', 'flat-battery'],
   ['dead battery', 'flat-battery'],
@@ -88,4 +89,35 @@ export const TUNING_QUERIES: [query: string, articleId: string][] = [
   ['子供 熱中症', 'heat-in-car'],
   ['運転中 胸が苦しい', 'sudden-illness'],
   ['電欠', 'ev-empty'],
+  // Written after the articles. Only 18 of these 30 were answered, so the keywords were widened.
+  ['forgot to turn headlights off', 'flat-battery'],
+  ['tyre looks really low', 'puncture'],
+  ['needle in the red', 'overheating'],
+  ['backed into another car', 'accident-first-steps'],
+  ['guy is screaming at me through the window', 'road-rage'],
+  ['water up to the doors', 'flooded-road'],
+  ['cant keep my eyes open', 'drowsiness'],
+  ['remote doesnt unlock', 'key-fob-battery'],
+  ['used the green pump by accident', 'wrong-fuel'],
+  ['ladder lying on the highway', 'fallen-object'],
+  ['windshield all foggy inside', 'misted-windows'],
+  ['stearing wheel really stiff', 'heavy-steering'],
+  ['two beers can i drive', 'alcohol-and-medicine'],
+  ['break pedal feels mushy', 'brake-failure'],
+  ['charger stuck in my leaf', 'ev-charging-fails'],
+  ['うんともすんとも言わない', 'flat-battery'],
+  ['タイヤの空気が抜けてる', 'puncture'],
+  ['鍵を中に置いたままロックされた', 'locked-out'],
+  ['おかま掘られた', 'accident-first-steps'],
+  ['後ろの車がぴったりついてきて怖い', 'road-rage'],
+  ['ガソリンがもうない', 'out-of-fuel'],
+  ['雪にはまって出られない', 'wheels-spinning'],
+  ['高速降りるとこ間違えた', 'missed-exit'],
+  ['フロントガラス凍ってる', 'frozen-car'],
+  ['自転車とぶつかった', 'first-aid'],
+  ['オレンジのランプが消えない', 'warning-light-colours'],
+  ['ゴムが焼けるにおい', 'unusual-noise'],
+  ['遮断機が下りてきた', 'level-crossing'],
+  ['レッカー呼びたい', 'road-service'],
+  ['台風で車が水につかった', 'after-flood'],
 ];

@@ -1,0 +1,108 @@
+import MiniSearch, { type SearchResult } from 'minisearch';
+import type { Clock } from '../../../devices/Clock';
+import type { AdviceArticle, AdviceCategory } from '../AdviceArticle';
+import { getArticles } from '../getArticles';
+import { JapaneseTokenizer } from './JapaneseTokenizer';
+import { normalizeText } from './normalizeText';
+import { tokenizeEnglish } from './tokenizeEnglish';
+
+const FIELD_BOOSTS = { title: 3, keywords: 3, summary: 1, body: 0.3 };
+const COMMON_TROUBLE_BOOST = 1.4;
+/** Results far below the best share only an incidental word with the query. */
+const MIN_SCORE_RATIO = 0.1;
+/** One edit turns a shorter word into too many others. */
+const MIN_FUZZY_TERM_LENGTH = 4;
+/** Edits allowed for each character of a misspelt term. */
+const FUZZY_EDIT_RATIO = 0.2;
+/** Bounds the work for pasted text. */
+export const MAX_QUERY_LENGTH = 100;
+/** About one frame of work on Hermes. */
+const ARTICLES_PER_YIELD = 3;
+
+type Field = keyof typeof FIELD_BOOSTS;
+
+/** Searches both languages at once, whatever the language of the screen. */
+export class AdviceIndex {
+  private readonly japaneseTokenizer = new JapaneseTokenizer();
+  private readonly indexedTerms = new Set<string>();
+  private readonly articlesById = new Map<string, AdviceArticle>();
+  private readonly miniSearch = new MiniSearch<AdviceArticle>({
+    fields: Object.keys(FIELD_BOOSTS),
+    extractField: (article, field) => (field === 'id' ? article.id : getFieldText(article, field as Field)),
+    tokenize: (text) => this.tokenize(text),
+    processTerm: (term) => {
+      this.indexedTerms.add(term);
+      return term;
+    },
+  });
+
+  private constructor() {}
+
+  /** Yields between articles, so that typing and scrolling continue while the index is built. */
+  static async build(clock: Pick<Clock, 'yieldToEventLoop'>): Promise<AdviceIndex> {
+    const index = new AdviceIndex();
+    const articles = getArticles();
+    await clock.yieldToEventLoop();
+    for (const article of articles) {
+      index.articlesById.set(article.id, article);
+      index.japaneseTokenizer.addWords(article.keywords.ja);
+    }
+    for (let startIndex = 0; startIndex < articles.length; startIndex += ARTICLES_PER_YIELD) {
+      await clock.yieldToEventLoop();
+      index.miniSearch.addAll(articles.slice(startIndex, startIndex + ARTICLES_PER_YIELD));
+    }
+    return index;
+  }
+
+  /** The best match first. A query of nothing but filler, such as "my car", filters nothing. */
+  search(query: string, category: AdviceCategory | null = null): AdviceArticle[] {
+    const text = query.slice(0, MAX_QUERY_LENGTH);
+    if (isFiller(text)) return getArticles(category);
+    const terms = [...new Set(this.tokenize(text))];
+
+    const results = this.searchTerms(terms).filter((result) => isRelevant(result, terms));
+    const minScore = (results[0]?.score ?? 0) * MIN_SCORE_RATIO;
+    return results
+      .filter(({ score }) => score >= minScore)
+      .flatMap(({ id }) => this.articlesById.get(id) ?? [])
+      .filter(({ categories }) => category === null || categories.includes(category));
+  }
+
+  private searchTerms(terms: string[]): SearchResult[] {
+    return this.miniSearch.search(terms.join(' '), {
+      tokenize: () => terms,
+      processTerm: (term) => term,
+      boost: FIELD_BOOSTS,
+      boostDocument: (id) => (this.articlesById.get(id)?.isCommon ? COMMON_TROUBLE_BOOST : 1),
+      prefix: (term, index) => index === terms.length - 1 && (index === 0 || !this.indexedTerms.has(term)),
+      // A known word is never corrected: "fire" must not find "tyre".
+      fuzzy: (term) =>
+        term.length >= MIN_FUZZY_TERM_LENGTH && !this.indexedTerms.has(term) && FUZZY_EDIT_RATIO,
+    });
+  }
+
+  private tokenize(text: string): string[] {
+    const normalizedText = normalizeText(text);
+    return tokenizeEnglish(normalizedText).concat(this.japaneseTokenizer.tokenize(normalizedText));
+  }
+}
+
+function getFieldText(article: AdviceArticle, field: Field): string {
+  if (field !== 'body') return `${article[field].en} ${article[field].ja}`;
+  return Object.values(article.body)
+    .flatMap(({ firstAction, steps, warnings }) => [firstAction, ...steps, ...warnings])
+    .join(' ');
+}
+
+function isFiller(query: string): boolean {
+  const text = normalizeText(query).replace(/(車|くるま|クルマ)[がでのはを]?/, '');
+  return /^[a-z'’\s]*$/.test(text) && tokenizeEnglish(text).length === 0;
+}
+
+/** The body mentions many things in passing, so it suffices only when it has every term exactly. */
+function isRelevant({ match }: SearchResult, terms: string[]): boolean {
+  return (
+    Object.values(match).some((fields) => fields.some((field) => field !== 'body')) ||
+    terms.every((term) => Object.keys(match).includes(term))
+  );
+}
