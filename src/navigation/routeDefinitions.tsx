@@ -1,3 +1,4 @@
+import { ArticleScreen } from '../screens/advice/ArticleScreen';
 import { DriveScreen } from '../screens/drive/DriveScreen';
 import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
 import { MountCheckScreen } from '../screens/mountCheck/MountCheckScreen';
@@ -22,6 +23,7 @@ const ROUTE_DEFINITIONS: RouteDefinitions = {
     presentation: 'overlay',
     isUsableWhileMoving: true,
   },
+  article: { render: ({ articleId }) => <ArticleScreen articleId={articleId} /> },
   permissionHelp: { render: ({ problem }) => <PermissionHelpScreen problem={problem} /> },
 };
 

@@ -4,6 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import Menu from 'lucide-react-native/icons/menu';
 import RouteIcon from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
+import { AdviceScreen } from '../screens/advice/AdviceScreen';
 import type { TabName } from './Route';
 
 export interface TabDefinition {
@@ -16,6 +17,6 @@ export interface TabDefinition {
 export const TAB_DEFINITIONS: TabDefinition[] = [
   { key: 'home', glyph: House, render: () => <></> },
   { key: 'history', glyph: RouteIcon, render: () => <></> },
-  { key: 'advice', glyph: BookOpen, render: () => <></> },
+  { key: 'advice', glyph: BookOpen, render: () => <AdviceScreen /> },
   { key: 'menu', glyph: Menu, render: () => <></> },
 ];
