@@ -14,4 +14,10 @@ export type Route =
   | { name: 'clipPlayer'; clipId: string }
   | { name: 'article'; articleId: string }
   | { name: 'permissionHelp'; problem: PermissionProblem }
+  | { name: 'insurerPhone' }
+  | { name: 'insurerPicker' }
+  | { name: 'storage' }
+  | { name: 'safetyNotice' }
+  | { name: 'licences' }
+  | { name: 'licenceText'; licenceName: string }
   | { name: 'diagnostics' };

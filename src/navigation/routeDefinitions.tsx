@@ -1,6 +1,12 @@
 import { ArticleScreen } from '../screens/advice/ArticleScreen';
 import { DriveScreen } from '../screens/drive/DriveScreen';
 import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
+import { InsurerPhoneScreen } from '../screens/menu/InsurerPhoneScreen';
+import { InsurerPickerScreen } from '../screens/menu/InsurerPickerScreen';
+import { LicencesScreen } from '../screens/menu/licences/LicencesScreen';
+import { LicenceTextScreen } from '../screens/menu/licences/LicenceTextScreen';
+import { SafetyNoticeScreen } from '../screens/menu/SafetyNoticeScreen';
+import { StorageScreen } from '../screens/menu/storage/StorageScreen';
 import { MountCheckScreen } from '../screens/mountCheck/MountCheckScreen';
 import { PermissionHelpScreen } from '../screens/onboarding/PermissionHelpScreen';
 import type { Route } from './Route';
@@ -25,6 +31,12 @@ const ROUTE_DEFINITIONS: RouteDefinitions = {
   },
   article: { render: ({ articleId }) => <ArticleScreen articleId={articleId} /> },
   permissionHelp: { render: ({ problem }) => <PermissionHelpScreen problem={problem} /> },
+  insurerPhone: { render: () => <InsurerPhoneScreen /> },
+  insurerPicker: { render: () => <InsurerPickerScreen /> },
+  storage: { render: () => <StorageScreen /> },
+  safetyNotice: { render: () => <SafetyNoticeScreen /> },
+  licences: { render: () => <LicencesScreen /> },
+  licenceText: { render: ({ licenceName }) => <LicenceTextScreen licenceName={licenceName} /> },
 };
 
 export function getRouteDefinition(route: Route): RouteDefinition {

@@ -5,6 +5,8 @@ import Menu from 'lucide-react-native/icons/menu';
 import RouteIcon from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 import { AdviceScreen } from '../screens/advice/AdviceScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { MenuScreen } from '../screens/menu/MenuScreen';
 import type { TabName } from './Route';
 
 export interface TabDefinition {
@@ -15,8 +17,8 @@ export interface TabDefinition {
 
 /** Screens are named only inside `render`, so Metro's inline requires evaluate each one when it first opens. */
 export const TAB_DEFINITIONS: TabDefinition[] = [
-  { key: 'home', glyph: House, render: () => <></> },
+  { key: 'home', glyph: House, render: () => <HomeScreen /> },
   { key: 'history', glyph: RouteIcon, render: () => <></> },
   { key: 'advice', glyph: BookOpen, render: () => <AdviceScreen /> },
-  { key: 'menu', glyph: Menu, render: () => <></> },
+  { key: 'menu', glyph: Menu, render: () => <MenuScreen /> },
 ];

@@ -6,7 +6,6 @@ export const safetyMessages = defineMessages(
     introduction: 'This app assists safe driving.\nIt does not prevent accidents.',
     nextSteps: 'Next: location, camera and motion access',
     accept: 'I understand',
-    saveFailed: 'Your answer could not be saved. Free some storage, then try again.',
     warnings: {
       attention: {
         title: 'Eyes on the road',
@@ -55,7 +54,6 @@ export const safetyMessages = defineMessages(
     introduction: 'このアプリは安全運転を支援します。\n事故を防ぐものではありません。',
     nextSteps: '次に、位置情報・カメラ・モーションを設定します',
     accept: '理解しました',
-    saveFailed: '保存できませんでした。空き容量を確保して、もう一度お試しください。',
     warnings: {
       attention: {
         title: '運転に集中する',

@@ -10,7 +10,7 @@ import { SafetyNotice } from './SafetyNotice';
 
 export function SafetyStep({ onAccepted }: { onAccepted(): void }): ReactElement {
   const messages = useMessages(safetyMessages);
-  const { saveSettings, failedPatch } = useSettingsUpdate();
+  const { saveSettings, errorMessage } = useSettingsUpdate();
 
   function acceptNotice(): void {
     if (saveSettings({ safetyAccepted: true })) onAccepted();
@@ -21,8 +21,8 @@ export function SafetyStep({ onAccepted }: { onAccepted(): void }): ReactElement
       background="surface"
       footer={
         <>
-          {failedPatch ? (
-            <InlineError message={messages.saveFailed} />
+          {errorMessage ? (
+            <InlineError message={errorMessage} />
           ) : (
             <Text variant="caption" color="textSecondary" align="center">
               {messages.nextSteps}

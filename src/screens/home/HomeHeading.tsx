@@ -1,0 +1,80 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useServices } from '../../app/ServicesContext';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { InlineError } from '../../components/InlineError';
+import { ScreenTitle } from '../../components/ScreenTitle';
+import { Text } from '../../components/Text';
+import type { Region } from '../../content/regions/Region';
+import { getSlogan } from '../../content/slogans/getSlogan';
+import { formatLongDay } from '../../i18n/dateFormatters';
+import { homeMessages } from '../../i18n/messages/homeMessages';
+import { useLanguage } from '../../i18n/useLanguage';
+import { useMessages } from '../../i18n/useMessages';
+import { useIsScreenActive } from '../../navigation/ScreenContext';
+import { SPACING } from '../../theme/metrics';
+import { SloganBlock } from './SloganBlock';
+
+function RegionName({ region }: { region: Region }): ReactElement {
+  const language = useLanguage();
+  return (
+    <View style={styles.region}>
+      <Icon icon={MapPin} color="accent" size={20} />
+      <Text variant="headline" style={styles.regionText}>
+        {region.name[language]}
+        {language === 'en' && (
+          <Text color="textSecondary" accessibilityLanguage="ja">
+            {` ${region.name.ja}`}
+          </Text>
+        )}
+      </Text>
+    </View>
+  );
+}
+
+/** The region and its slogan. Without a slogan, today's date heads the screen. */
+export function HomeHeading(): ReactElement {
+  const { devices, slogans, whereabouts } = useServices();
+  const messages = useMessages(homeMessages).slogan;
+  const language = useLanguage();
+  const region = useStore(whereabouts.store, (state) => state.region);
+  const [hasSpeechFailed, setHasSpeechFailed] = useState(false);
+  const slogan = region && getSlogan(region.code);
+
+  const isActive = useIsScreenActive();
+  useEffect(() => (isActive ? slogans.speakOnceRegionIsKnown() : undefined), [isActive, slogans]);
+
+  async function replaySlogan(): Promise<void> {
+    setHasSpeechFailed(!(await slogans.speak()));
+  }
+
+  if (!region || !slogan) {
+    return (
+      <View>
+        <ScreenTitle title={formatLongDay(devices.clock.getEpochMs(), language)} />
+        {region && <RegionName region={region} />}
+      </View>
+    );
+  }
+  return (
+    <View style={styles.heading}>
+      <View style={styles.topLine}>
+        <RegionName region={region} />
+        <IconButton icon={Volume2} label={messages.play} onPress={replaySlogan} />
+      </View>
+      <SloganBlock slogan={slogan} />
+      {hasSpeechFailed && <InlineError message={messages.speechFailed} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: SPACING.sm, paddingTop: SPACING.md },
+  topLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.md },
+  region: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 6 },
+  regionText: { flexShrink: 1 },
+});

@@ -1,0 +1,32 @@
+import { useEffect, useState } from 'react';
+import { useServices } from '../../../app/ServicesContext';
+import { useObservableValue } from '../../../components/useObservableValue';
+import { useIsScreenActive } from '../../../navigation/ScreenContext';
+import type { Storage, StorageUsage } from '../../../storage/openStorage';
+
+interface StorageReport {
+  usage: StorageUsage;
+  /** The keys and paths that failed validation since launch. */
+  damagedLocations: string[];
+}
+
+function readReport(storage: Storage): StorageReport {
+  const usage = storage.getUsage();
+  const damages = storage.problems.list().filter(({ type }) => type === 'damaged');
+  return { usage, damagedLocations: damages.map(({ location }) => location) };
+}
+
+/** Reads again on each return to the screen or the app, and never while covered, as during a drive. */
+export function useStorageReport(): StorageReport {
+  const { devices, storage } = useServices();
+  const isActive = useIsScreenActive();
+  const isInForeground = useObservableValue(devices.status.isInForeground);
+  const [report, setReport] = useState(() => readReport(storage));
+  useEffect(() => {
+    if (!isActive || !isInForeground) return;
+    const refreshReport = (): void => setReport(readReport(storage));
+    refreshReport();
+    return storage.revision.subscribe(refreshReport);
+  }, [isActive, isInForeground, storage]);
+  return report;
+}
