@@ -1,3 +1,5 @@
+import type { Coordinates } from '../../devices/LocationProvider';
+
 export type HarshType = 'hardAccel' | 'hardBrake' | 'sharpTurn';
 
 /** One continuous episode of harsh driving or speeding. */
@@ -9,6 +11,8 @@ export interface Manoeuvre {
   magnitude: number;
   /** At the onset; null when unknown. */
   speedMps: number | null;
+  /** At the onset; null without a fix. */
+  position: Coordinates | null;
 }
 
 export interface Shock {

@@ -1,0 +1,85 @@
+import type { LocationFix } from '../../devices/LocationProvider';
+import { clamp } from '../statistics';
+import type { FixWindow } from './FixWindow';
+import { getDistanceM } from './geodesy';
+
+/** Positions drift at up to this speed at rest. It is under the 5 km/h of the lock. */
+const MAX_DRIFT_SPEED_MPS = 1.2;
+/** Clearly beyond drift, so that the positions may overrule a reported speed of 0. */
+const CLEAR_MOTION_SPEED_MPS = 3;
+/** Tyres cannot brake harder than about 1 g, and a receiver's smoothing shows half of that at most. */
+const MAX_REPORTED_DECELERATION_MPS2 = 5;
+/** A moving car's positions advance at more than this share of its speed, even through a U-turn. */
+const MIN_ADVANCE_SHARE = 0.5;
+/** A speed is stuck once the positions are this far short of it: a fixed part and a multiple of the scatter. */
+const STUCK_SHORTFALL_M = 8;
+const STUCK_SHORTFALL_PER_SCATTER = 6;
+/** Hysteresis: the shortfall is kept up to this multiple of its limit, so that one noisy fix does not clear it. */
+const MAX_SHORTFALL_RATIO = 1.5;
+
+export interface GpsSpeed {
+  speedMps: number;
+  /** The receiver's Doppler speed is about ten times more accurate than one derived from positions. */
+  source: 'receiver' | 'positions';
+}
+
+/** Chooses between the speed that the receiver reports and the speed that its positions show. */
+export class GpsSpeedResolver {
+  private previousFix: LocationFix | null = null;
+  private previousSpeedMps = 0;
+  private isZeroFalse = false;
+  private shortfallM = 0;
+  /** A position that has never changed is a placeholder, and no evidence against a speed. */
+  private hasPositionChanged = false;
+
+  constructor(private readonly fixWindow: FixWindow) {}
+
+  /** @param filteredSpeedMps The position filter's speed; null while the fixes do not form a track. */
+  resolveSpeed(fix: LocationFix, filteredSpeedMps: number | null): GpsSpeed | null {
+    const previousFix = this.previousFix ?? fix;
+    const elapsedS = (fix.timestampMs - previousFix.timestampMs) / 1000;
+    const meanSpeedMps = this.fixWindow.getMeanSpeedMps();
+    this.hasPositionChanged ||= getDistanceM(previousFix, fix) > 0;
+    this.previousFix = fix;
+
+    this.isZeroFalse = fix.speedMps === 0 && this.checkMotionContinues(meanSpeedMps ?? 0, elapsedS);
+    const isStuck = this.updateShortfall(fix.speedMps ?? 0, meanSpeedMps, elapsedS);
+    const speed =
+      fix.speedMps === null || this.isZeroFalse || isStuck
+        ? derivePositionSpeed(meanSpeedMps, filteredSpeedMps)
+        : ({ speedMps: fix.speedMps, source: 'receiver' } as const);
+    this.previousSpeedMps = speed?.speedMps ?? this.previousSpeedMps;
+    return speed;
+  }
+
+  /** At a real stop the mean speed stays high for some seconds, so it alone does not refute a reported 0. */
+  private checkMotionContinues(meanSpeedMps: number, elapsedS: number): boolean {
+    if (meanSpeedMps < CLEAR_MOTION_SPEED_MPS) return false;
+    if (this.isZeroFalse && this.fixWindow.scatterM > CLEAR_MOTION_SPEED_MPS) return true;
+    const stepShare = (this.fixWindow.getStepSpeedMps() ?? 0) / meanSpeedMps;
+    const isAbruptDrop = this.previousSpeedMps > MAX_REPORTED_DECELERATION_MPS2 * elapsedS;
+    return stepShare > (isAbruptDrop || this.isZeroFalse ? MIN_ADVANCE_SHARE : 0.9);
+  }
+
+  /** Returns true while `reportedMps` is stuck above what the positions show. */
+  private updateShortfall(reportedMps: number, meanSpeedMps: number | null, elapsedS: number): boolean {
+    const limitM = STUCK_SHORTFALL_M + STUCK_SHORTFALL_PER_SCATTER * this.fixWindow.scatterM;
+    if (reportedMps === 0 || meanSpeedMps === null || !this.hasPositionChanged) {
+      this.shortfallM = 0;
+    } else {
+      const changeM = (MIN_ADVANCE_SHARE * reportedMps - meanSpeedMps) * elapsedS;
+      this.shortfallM = clamp(this.shortfallM + changeM, 0, MAX_SHORTFALL_RATIO * limitM);
+    }
+    return this.shortfallM > limitM;
+  }
+}
+
+function derivePositionSpeed(meanSpeedMps: number | null, filteredSpeedMps: number | null): GpsSpeed | null {
+  if (meanSpeedMps === null || filteredSpeedMps === null) return null;
+  if (meanSpeedMps < MAX_DRIFT_SPEED_MPS) return { speedMps: 0, source: 'positions' };
+  // The filter lags less than the mean, but at low speed it is mostly noise.
+  return {
+    speedMps: meanSpeedMps < CLEAR_MOTION_SPEED_MPS ? meanSpeedMps : filteredSpeedMps,
+    source: 'positions',
+  };
+}

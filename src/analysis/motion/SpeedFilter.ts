@@ -1,0 +1,171 @@
+import { ErrorCovariance } from '../ErrorCovariance';
+import type { GpsSpeed } from '../location/GpsSpeedResolver';
+import { clamp } from '../statistics';
+import type { Attitude } from './Attitude';
+import type { MotionStep } from './MotionSampler';
+import {
+  AT_REST,
+  getStepVariance,
+  INITIAL_DRIFT_MPS3,
+  INITIAL_LEAK_MPS2,
+  LEAK,
+  ORDINARY_DRIVING,
+  propagateTilt,
+  type AccelPrior,
+} from './tiltModel';
+import { VectorHistory } from './VectorHistory';
+import { getDotProduct } from './vectors';
+
+const SPEED = 2;
+const LAG = 3;
+const LEAK_JACOBIAN = [1, 0, 0, 0];
+/** A receiver's speed lags the car by 0 to 2 s, depending on its smoothing. */
+const INITIAL_LAG_S = 1;
+const INITIAL_LAG_DEVIATION_S = 0.6;
+const MAX_LAG_S = 2.5;
+const LAG_VARIANCE_RATE = 0.01 ** 2;
+/** 6 s of steps: the longest lag plus the age of a late fix. */
+const HISTORY_CAPACITY = 64;
+const SPEED_DEVIATION_MPS = { receiver: 0.3, positions: 2 };
+/** The receiver's smoothing is not a pure delay; it differs from one by about this. */
+const LAG_SPREAD_S = 0.2;
+/** Vibration, and the share of an acceleration that the mount's yaw and the body's pitch can misplace. */
+const ACCEL_NOISE_MPS2 = 0.1;
+const ACCEL_SCALE_ERROR = 0.15;
+const OUTLIER_DEVIATION_COUNT = 3;
+/** Disagreement for longer than any hard manoeuvre lasts means that the tilt is wrong. */
+const MAX_DISAGREEMENT_MS = 5000;
+/** At town speed, a larger error changes a time gap by over 15%. */
+const MAX_TRUSTED_DEVIATION_MPS = 2;
+const UNKNOWN_SPEED_DEVIATION_MPS = 15;
+const REST_SPEED_DEVIATION_MPS = 0.1;
+/** Nobody reverses faster. */
+const MAX_REVERSE_SPEED_MPS = 4;
+
+/**
+ * Integrates the forward acceleration into a speed that does not lag, and compares its past values with the
+ * receiver's. The differences correct the speed, the forward tilt, and the estimate of the receiver's lag.
+ */
+export class SpeedFilter {
+  /** Forward is positive. */
+  velocityMps = 0;
+
+  /** States: leak, drift, speed, lag. */
+  private readonly covariance = new ErrorCovariance([
+    INITIAL_LEAK_MPS2,
+    INITIAL_DRIFT_MPS3,
+    UNKNOWN_SPEED_DEVIATION_MPS,
+    INITIAL_LAG_DEVIATION_S,
+  ]);
+  /** In x: each step's acceleration plus `totalLeakMps2` at the time, so that later corrections apply to it too. */
+  private readonly accelHistory = new VectorHistory(HISTORY_CAPACITY);
+  private totalLeakMps2 = 0;
+  private lagS = INITIAL_LAG_S;
+  /** -1 while reversing. */
+  private direction = 1;
+  private disagreementStartMs: number | null = null;
+
+  constructor(private readonly attitude: Attitude) {}
+
+  /** In the direction of travel; below 0 when the estimate has overshot a stop. */
+  get speedMps(): number {
+    return this.direction * this.velocityMps;
+  }
+
+  get deviationMps(): number {
+    return this.covariance.getStandardDeviation(SPEED);
+  }
+
+  get isTrusted(): boolean {
+    return this.deviationMps <= MAX_TRUSTED_DEVIATION_MPS;
+  }
+
+  /** The mean forward acceleration over the last `durationMs`. */
+  getAccelMps2(durationMs: number): number {
+    return this.accelHistory.getRecentMean(durationMs).x - this.totalLeakMps2;
+  }
+
+  addStep({ timestampMs, durationS, accelMps2 }: MotionStep): void {
+    const { attitude, covariance } = this;
+    const forwardMps2 = getDotProduct(accelMps2, attitude.axes.forward);
+    this.accelHistory.addSample(timestampMs, { x: forwardMps2 + this.totalLeakMps2, y: 0, z: 0 });
+    this.velocityMps += forwardMps2 * durationS;
+    propagateTilt(covariance, attitude, durationS);
+    covariance.propagate(SPEED, LEAK, -durationS);
+    covariance.addVariance(
+      SPEED,
+      (ACCEL_NOISE_MPS2 ** 2 + (ACCEL_SCALE_ERROR * forwardMps2) ** 2) * durationS,
+    );
+    covariance.addVariance(LAG, LAG_VARIANCE_RATE * durationS);
+    if (!this.isTrusted) this.applyAccelPrior(ORDINARY_DRIVING, durationS, forwardMps2);
+  }
+
+  /** Call it after `addStep` for each step at rest. */
+  holdAtRest({ durationS, accelMps2 }: MotionStep): void {
+    this.setVelocity(0, REST_SPEED_DEVIATION_MPS);
+    this.applyAccelPrior(AT_REST, durationS, getDotProduct(accelMps2, this.attitude.axes.forward));
+  }
+
+  /** @param velocityMps Negative when the car pulls away backwards. */
+  pullAway(velocityMps: number): void {
+    this.setVelocity(velocityMps, REST_SPEED_DEVIATION_MPS);
+    this.direction = velocityMps < 0 ? -1 : 1;
+  }
+
+  forgetSpeed(): void {
+    this.setVelocity(0, UNKNOWN_SPEED_DEVIATION_MPS);
+  }
+
+  /** Needs one earlier step. */
+  addGpsSpeed(timestampMs: number, { speedMps, source }: GpsSpeed): void {
+    const { accelHistory, covariance } = this;
+    const measuredAtMs = timestampMs - 1000 * this.lagS;
+    const delayS = Math.max(0, accelHistory.endMs - measuredAtMs) / 1000;
+    const changeSinceMps = this.getAccelMps2(1000 * delayS) * delayS;
+    const accelThenMps2 = accelHistory.getMean(measuredAtMs - 500, measuredAtMs + 500).x - this.totalLeakMps2;
+    if (speedMps > MAX_REVERSE_SPEED_MPS || this.velocityMps > 0) this.direction = 1;
+
+    const jacobian = [delayS, 0, 1, -accelThenMps2];
+    const variance = SPEED_DEVIATION_MPS[source] ** 2 + (LAG_SPREAD_S * accelThenMps2) ** 2;
+    const innovationMps = this.direction * speedMps - (this.velocityMps - changeSinceMps);
+    const limitMps =
+      OUTLIER_DEVIATION_COUNT * Math.sqrt(covariance.getPredictionVariance(jacobian) + variance);
+    if (Math.abs(innovationMps) <= limitMps) {
+      this.disagreementStartMs = null;
+      this.applyCorrection(covariance.update(jacobian, variance), innovationMps);
+      return;
+    }
+
+    // One outlier is the receiver's fault. After that the receiver wins, but it is not allowed to move the tilt.
+    const isFirstOutlier = this.disagreementStartMs === null;
+    this.disagreementStartMs ??= timestampMs;
+    if (isFirstOutlier && this.isTrusted) return;
+    if (timestampMs - this.disagreementStartMs > MAX_DISAGREEMENT_MS)
+      covariance.resetState(LEAK, INITIAL_LEAK_MPS2);
+    this.setVelocity(speedMps + changeSinceMps, Math.sqrt(variance));
+  }
+
+  private setVelocity(velocityMps: number, deviationMps: number): void {
+    this.velocityMps = velocityMps;
+    this.direction = 1;
+    this.covariance.resetState(SPEED, deviationMps);
+  }
+
+  private applyAccelPrior(prior: AccelPrior, durationS: number, forwardMps2: number): void {
+    const variance = getStepVariance(
+      prior,
+      durationS,
+      forwardMps2,
+      this.covariance.getStandardDeviation(LEAK) ** 2,
+    );
+    this.applyCorrection(this.covariance.update(LEAK_JACOBIAN, variance), forwardMps2);
+  }
+
+  private applyCorrection(gains: number[], innovation: number): void {
+    const [leakGain = 0, driftGain = 0, speedGain = 0, lagGain = 0] = gains;
+    this.attitude.correctTilt('forward', leakGain * innovation, driftGain * innovation);
+    this.totalLeakMps2 += leakGain * innovation;
+    this.velocityMps += speedGain * innovation;
+    this.lagS = clamp(this.lagS + lagGain * innovation, 0, MAX_LAG_S);
+  }
+}

@@ -1,0 +1,101 @@
+import type { GpsReading } from '../location/LocationTracker';
+import type { LevelAxes } from './Attitude';
+import type { MotionStep } from './MotionSampler';
+import type { SpeedFilter } from './SpeedFilter';
+import { getDotProduct } from './vectors';
+import { VibrationMeter } from './VibrationMeter';
+
+/** For this long after a stop a lagging receiver still reports motion, and after a start it still reports 0. */
+const MAX_RECEIVER_LAG_MS = 3000;
+/** A speed that no noise at rest reaches: one fix of it is enough. */
+const CERTAIN_MOTION_SPEED_MPS = 1.4;
+/** An inertial speed under this is rest by itself; under the second value, when the receiver agrees. */
+const STOP_SPEED_MPS = 0.25;
+const CONFIRMED_STOP_SPEED_MPS = 0.7;
+const STOP_DEVIATION_COUNT = 3;
+/** A steady push, as in a smooth start or stop, is quiet too. */
+const MAX_REST_ACCEL_MPS2 = 0.4;
+const ACCEL_WINDOW_MS = 500;
+/** Passengers rock the car, which adds up to no velocity; a start reaches this within a second. */
+const PULL_AWAY_SPEED_MPS = 0.3;
+/** Forgetting at this rate keeps a small tilt error from adding up to a start. */
+const PULL_AWAY_TIME_CONSTANT_S = 2;
+/** A closing door shakes a parked car for less than this. */
+const MAX_REST_VIBRATION_MS = 3000;
+
+/** Decides when the car is at rest, from vibration, inertial speed and the receiver's speed together. */
+export class StandstillDetector {
+  isStationary = false;
+
+  private readonly vibration = new VibrationMeter();
+  private changedAtMs = -Infinity;
+  private lastRestEvidenceMs = -Infinity;
+  private pullAway = { forwardMps: 0, leftMps: 0 };
+  private previousReading: GpsReading | null = null;
+
+  constructor(private readonly speedFilter: SpeedFilter) {}
+
+  get isQuiet(): boolean {
+    return this.vibration.isQuiet;
+  }
+
+  /** @param reading Null unless fixes are fresh. */
+  addStep(step: MotionStep, axes: LevelAxes, reading: GpsReading | null): void {
+    const { speedFilter, vibration } = this;
+    const { timestampMs } = step;
+    vibration.addStep(step, speedFilter.isTrusted ? Math.abs(speedFilter.speedMps) : null);
+    if (vibration.isQuiet || reading?.isAtRest) this.lastRestEvidenceMs = timestampMs;
+
+    if (!this.isStationary) {
+      if (this.checkRest(timestampMs, reading)) this.setStationary(true, timestampMs);
+    } else if (this.detectPullAway(step, axes)) {
+      speedFilter.pullAway(this.pullAway.forwardMps);
+      this.setStationary(false, timestampMs);
+    } else if (timestampMs - this.lastRestEvidenceMs > MAX_REST_VIBRATION_MS) {
+      speedFilter.forgetSpeed();
+      this.setStationary(false, timestampMs);
+    }
+  }
+
+  /** Returns false if the reading must be ignored, because it only repeats what the motion sensor has overtaken. */
+  addReading(reading: GpsReading): boolean {
+    const { previousReading } = this;
+    this.previousReading = reading;
+    const isWithinLag = reading.timestampMs - this.changedAtMs < MAX_RECEIVER_LAG_MS;
+    if (!this.isStationary) return !(reading.isAtRest && isWithinLag);
+
+    const speedMps = reading.speed?.speedMps ?? 0;
+    const isStillFalling = isWithinLag && speedMps < (previousReading?.speed?.speedMps ?? 0);
+    const isSustained = previousReading?.isAtRest === false || speedMps >= CERTAIN_MOTION_SPEED_MPS;
+    if (reading.isAtRest || isStillFalling || !isSustained) return false;
+    this.speedFilter.forgetSpeed();
+    this.setStationary(false, reading.timestampMs);
+    return true;
+  }
+
+  private checkRest(timestampMs: number, reading: GpsReading | null): boolean {
+    const { speedFilter, vibration } = this;
+    const { speedMps } = speedFilter;
+    const hasJustStarted = timestampMs - this.changedAtMs < MAX_RECEIVER_LAG_MS;
+    if (hasJustStarted || !(vibration.isQuiet || reading?.isAtRest)) return false;
+    if (Math.abs(speedFilter.getAccelMps2(ACCEL_WINDOW_MS)) > MAX_REST_ACCEL_MPS2) return false;
+    if (reading?.speed) return speedMps < (reading.isAtRest ? CONFIRMED_STOP_SPEED_MPS : STOP_SPEED_MPS);
+    const toleranceMps = vibration.isQuietConclusive ? STOP_DEVIATION_COUNT * speedFilter.deviationMps : 0;
+    return speedMps < CONFIRMED_STOP_SPEED_MPS + toleranceMps;
+  }
+
+  private detectPullAway({ durationS, accelMps2 }: MotionStep, axes: LevelAxes): boolean {
+    const { pullAway } = this;
+    const retention = Math.exp(-durationS / PULL_AWAY_TIME_CONSTANT_S);
+    pullAway.forwardMps =
+      retention * pullAway.forwardMps + getDotProduct(accelMps2, axes.forward) * durationS;
+    pullAway.leftMps = retention * pullAway.leftMps + getDotProduct(accelMps2, axes.left) * durationS;
+    return Math.hypot(pullAway.forwardMps, pullAway.leftMps) >= PULL_AWAY_SPEED_MPS;
+  }
+
+  private setStationary(isStationary: boolean, timestampMs: number): void {
+    this.isStationary = isStationary;
+    this.changedAtMs = timestampMs;
+    this.pullAway = { forwardMps: 0, leftMps: 0 };
+  }
+}
