@@ -10,6 +10,10 @@ export default defineConfig({
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
   oxc: { jsx: { runtime: 'automatic' } },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions: EXTENSIONS } } },
+  optimizeDeps: {
+    // The scan misses the detector worker's import, and finding it later would reload the page.
+    include: ['@litertjs/core'],
+    rolldownOptions: { resolve: { extensions: EXTENSIONS } },
+  },
   server: { fs: { allow: ['..'] } },
 });

@@ -1,6 +1,6 @@
 import type { Phase } from './SimulatedDrive';
 
-export interface Scenario {
+interface Scenario {
   title: string;
   phases: Phase[];
 }
@@ -22,7 +22,7 @@ const HARD_BRAKE_AND_RECOVER: Phase[] = [
 /** Each starts from rest. */
 export const SCENARIOS = {
   following: {
-    title: 'Following too closely at 40 km/h',
+    title: 'Following too closely',
     phases: [
       { durationS: 1, leadDistanceM: 9 },
       { durationS: 6, speedKmh: 40, leadDistanceM: 26 },
@@ -31,7 +31,7 @@ export const SCENARIOS = {
     ],
   },
   departure: {
-    title: 'The car ahead moves off',
+    title: 'Car ahead moves off',
     phases: [
       { durationS: 8, speedKmh: 0, leadDistanceM: 6 },
       { durationS: 1, leadDistanceM: 7 },
@@ -42,7 +42,7 @@ export const SCENARIOS = {
     ],
   },
   collision: {
-    title: 'The car ahead brakes hard',
+    title: 'Car ahead brakes hard',
     phases: [
       { durationS: 1, leadDistanceM: 12 },
       { durationS: 8, speedKmh: 50, leadDistanceM: 32 },
@@ -54,7 +54,7 @@ export const SCENARIOS = {
     ],
   },
   hardBraking: {
-    title: '5 km with two hard brakes',
+    title: '5 km, two hard brakes',
     phases: [
       { durationS: 12, speedKmh: 72, leadDistanceM: null },
       { durationS: 40 },

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 /** `CHROMIUM_PATH` when it is set, otherwise the `chromium` on `PATH`. */
 export function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath =
     process.env.CHROMIUM_PATH ??
     directories.map((directory) => path.join(directory, 'chromium')).find(existsSync);

@@ -2,14 +2,13 @@ import type { LiteRtDetector } from '../../dev/detector/LiteRtDetector';
 import type { FakeCamera } from '../../dev/fakes/FakeCamera';
 import { isFrameDue } from '../../src/analysis/vision/detector/isFrameDue';
 import type { DetectionFrame } from '../../src/devices/Detection';
-import { loadDetector } from '../detector/loadDetector';
 import { fillEmptyFrames } from '../recording/readDetectionFrames';
 import type { Recording } from '../recording/readRecording';
 import type { Video } from '../recording/readVideo';
 import { toInputs, type Input } from './Input';
 import { VideoDecoder } from './VideoDecoder';
 
-/** Compiled on first use, once for each process. */
+/** Imported and compiled on first use, once for each process. */
 let detector: LiteRtDetector | undefined;
 
 /** The camera's frames: the recording's own detections when it has them, else the detector's on its video. */
@@ -50,7 +49,7 @@ function* detectInVideo(
         const request = camera.detectionRequest;
         if (!request || !isFrameDue(timestampMs, lastAnalysedMs, request.intervalMs)) return;
         lastAnalysedMs = timestampMs;
-        detector ??= await loadDetector();
+        detector ??= await (await import('../detector/loadDetector')).loadDetector();
         emitFrame(await detector.detect(await decoder.readFrame(frameIndex), request.crop, timestampMs));
       };
       yield { timestampMs, deliver };

@@ -24,7 +24,7 @@ const statesById = new Map<string, ScreenshotState>(
 const page = window as unknown as ScreenshotPage;
 
 page.listStates = () =>
-  Array.from(statesById, ([id, { orientations = ['portrait'], isAlwaysDark = false }]) => ({
+  Array.from(statesById, ([id, { orientations = ['portrait' as const], isAlwaysDark = false }]) => ({
     id,
     orientations,
     isAlwaysDark,
