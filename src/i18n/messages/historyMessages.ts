@@ -1,0 +1,41 @@
+import { defineMessages } from '../defineMessages';
+import { formatCount } from '../quantityFormatters';
+
+export const historyMessages = defineMessages(
+  {
+    withClips: 'With clips',
+    getTripCount: (count: number) => (count === 1 ? '1 trip' : `${formatCount(count)} trips`),
+    getClipCount: (count: number) => (count === 1 ? '1 clip' : `${count} clips`),
+    joinDayAndTime: (day: string, time: string) => `${day}, ${time}`,
+    tooShort: 'Too short',
+    statuses: { damaged: 'Damaged record', interrupted: 'Ended early', recording: 'Not fully saved' },
+    emptyTitle: 'No trips yet',
+    emptyMessage: 'Each drive is kept here with its route, score and clips.',
+    noClipsTitle: 'No trips with clips',
+    noClipsMessage: 'A clip is saved after an impact, or when you tap Record during a drive.',
+    showAllTrips: 'Show all trips',
+    recentTitle: 'Last 30 days',
+    getTripsLabel: (count: number): string => (count === 1 ? 'trip' : 'trips'),
+    averageScore: 'average score',
+    getTrendLabel: (scores: number[]) => `Recent scores, oldest first: ${scores.join(', ')}`,
+    firstTripHint: 'Drive 1 km or more to get your first score.',
+  },
+  {
+    withClips: '映像あり',
+    getTripCount: (count: number) => `${formatCount(count)}回`,
+    getClipCount: (count: number) => `映像${count}件`,
+    joinDayAndTime: (day: string, time: string) => `${day} ${time}`,
+    tooShort: '1km未満',
+    statuses: { damaged: '記録が破損', interrupted: '途中で終了', recording: '保存が未完了' },
+    emptyTitle: '運転の記録はまだありません',
+    emptyMessage: '運転すると、ルートやスコア、映像がここに残ります。',
+    noClipsTitle: '映像のある記録はありません',
+    noClipsMessage: '映像は、衝撃を検知したときや運転中に録画ボタンを押したときに保存されます。',
+    showAllTrips: 'すべての記録を表示',
+    recentTitle: '過去30日間',
+    getTripsLabel: () => '運転回数',
+    averageScore: '平均スコア',
+    getTrendLabel: (scores: number[]) => `最近のスコア（古い順）：${scores.join('、')}`,
+    firstTripHint: '1km以上走ると、最初のスコアが表示されます。',
+  },
+);

@@ -1,0 +1,106 @@
+import { defineMessages } from '../defineMessages';
+
+export const tripMessages = defineMessages(
+  {
+    summaryTitle: 'Trip summary',
+    viewDetails: 'View details',
+    distance: 'Distance',
+    duration: 'Duration',
+    averageSpeed: 'Average speed',
+    clips: 'Clips',
+    getMoreClipsLabel: (count: number) => `${count} more in the trip details`,
+    notices: {
+      interrupted: 'This trip ended unexpectedly. Everything recorded until then was kept.',
+      overheated: 'This trip ended early because the phone got too hot. Everything until then was kept.',
+      unfinished:
+        'The end of this trip could not be saved. Free some storage, and the app will finish saving it when it next starts.',
+      damaged: 'Some of this trip’s data could not be read. The rest is shown, and nothing was deleted.',
+    },
+    damagedTitle: 'Damaged trip',
+    notFoundTitle: 'Trip not found',
+    notFoundMessage: 'It was deleted, or it could not be saved on this phone.',
+    speed: 'Speed',
+    getSpeedCaption: (topSpeedKmh: number) => `approx. km/h · top ${topSpeedKmh}`,
+    getSpeedChartLabel: (topSpeedKmh: number) => `Speed chart. Top speed about ${topSpeedKmh} km/h`,
+    noSpeed: 'No speed was recorded, because there was no GPS signal.',
+    eventsAndClips: 'Events and clips',
+    noEvents: 'No harsh events or clips on this trip.',
+    markTitles: {
+      hardAccel: 'Hard acceleration',
+      hardBrake: 'Hard braking',
+      sharpTurn: 'Sharp steering',
+      closeFollow: 'Close following',
+      speeding: 'Over your set speed',
+      impact: 'Impact',
+    },
+    clipTitles: { impact: 'Impact clip', minorImpact: 'Minor impact clip', manual: 'Manual clip' },
+    clipStates: { saving: 'Saving…', partial: 'Partial', failed: 'Not saved', missing: 'File missing' },
+    interruptionTitles: {
+      call: 'Paused for a call',
+      background: 'Paused in the background',
+      cameraTaken: 'Camera unavailable',
+      heat: 'Camera off to cool down',
+    },
+    getInitialSpeed: (speedKmh: number) => `from ${speedKmh} km/h`,
+    formatSeconds: (seconds: string) => `${seconds} s`,
+    deleteTrip: 'Delete trip',
+    deleteTitle: 'Delete this trip?',
+    getDeleteMessage: (startTime: string | null, clipCount: number) => {
+      const clips = clipCount === 1 ? '1 clip' : `${clipCount} clips`;
+      const contents = clipCount === 0 ? 'route and score' : `route, score and ${clips}`;
+      return `The trip${startTime ? ` of ${startTime}` : ''} will be deleted with its ${contents}. This cannot be undone.`;
+    },
+    unknownDate: 'Unknown date',
+    deleteFailed: 'The trip could not be deleted. Try again, or restart the app.',
+  },
+  {
+    summaryTitle: '運転のまとめ',
+    viewDetails: '詳細を見る',
+    distance: '走行距離',
+    duration: '運転時間',
+    averageSpeed: '平均速度',
+    clips: '映像',
+    getMoreClipsLabel: (count: number) => `ほか${count}件は詳細で確認できます`,
+    notices: {
+      interrupted: 'この運転は途中で終了しました。終了までの記録は残っています。',
+      overheated: '端末が高温になったため、途中で終了しました。終了までの記録は残っています。',
+      unfinished: '運転の終了を保存できませんでした。空き容量を確保すると、次回の起動時に保存されます。',
+      damaged: '一部のデータを読み込めませんでした。読み込めた分を表示しています。データは削除していません。',
+    },
+    damagedTitle: '破損した記録',
+    notFoundTitle: '記録が見つかりません',
+    notFoundMessage: '削除されたか、この端末に保存できませんでした。',
+    speed: '速度',
+    getSpeedCaption: (topSpeedKmh: number) => `km/h（目安）· 最高 ${topSpeedKmh}`,
+    getSpeedChartLabel: (topSpeedKmh: number) => `速度のグラフ。最高速度は時速約${topSpeedKmh}キロ`,
+    noSpeed: 'GPSを受信できなかったため、速度の記録はありません。',
+    eventsAndClips: 'イベントと映像',
+    noEvents: '急な操作や映像の記録はありません。',
+    markTitles: {
+      hardAccel: '急加速',
+      hardBrake: '急ブレーキ',
+      sharpTurn: '急ハンドル',
+      closeFollow: '車間距離不足',
+      speeding: '設定速度の超過',
+      impact: '衝撃',
+    },
+    clipTitles: { impact: '衝撃時の映像', minorImpact: '軽い衝撃時の映像', manual: '手動録画の映像' },
+    clipStates: { saving: '保存中…', partial: '一部のみ', failed: '保存失敗', missing: 'ファイルなし' },
+    interruptionTitles: {
+      call: '通話で一時停止',
+      background: '画面の切り替えで一時停止',
+      cameraTaken: 'カメラ使用不可',
+      heat: '高温でカメラ停止',
+    },
+    getInitialSpeed: (speedKmh: number) => `${speedKmh} km/hから`,
+    formatSeconds: (seconds: string) => `${seconds}秒`,
+    deleteTrip: '記録を削除',
+    deleteTitle: 'この記録を削除しますか？',
+    getDeleteMessage: (startTime: string | null, clipCount: number) => {
+      const contents = clipCount === 0 ? 'ルートとスコア' : `ルート、スコア、映像${clipCount}件`;
+      return `${startTime ? `${startTime}の` : 'この'}運転の${contents}を削除します。元に戻すことはできません。`;
+    },
+    unknownDate: '日時不明',
+    deleteFailed: '削除できませんでした。もう一度試すか、アプリを再起動してください。',
+  },
+);
