@@ -2,9 +2,12 @@ import { act, render, screen } from '@testing-library/react-native';
 import { createFakeAppDevices, type FakeAppDevices } from '../dev/fakes/createFakeAppDevices';
 import { App } from './App';
 import { KEYS } from './storage/storageLayout';
+import { freezeAnimations } from './testing/freezeAnimations';
 import { renderApp } from './testing/renderApp';
 import { TestWindow } from './testing/TestWindow';
 import { press } from './testing/userActions';
+
+beforeAll(freezeAnimations);
 
 afterEach(() => jest.restoreAllMocks());
 

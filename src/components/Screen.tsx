@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
+import { Separator } from './Separator';
 
 interface ScreenProps {
   children: ReactNode;
@@ -34,6 +35,9 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [viewportHeightDp, setViewportHeightDp] = useState(0);
+  const [contentHeightDp, setContentHeightDp] = useState(0);
+  const isOverflowing = Math.round(contentHeightDp) > Math.round(viewportHeightDp);
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   const contentEnd = { paddingBottom: SPACING.xxl + (footer ? 0 : insets.bottom) };
   return (
@@ -43,6 +47,8 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            onLayout={(event) => setViewportHeightDp(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_, heightDp) => setContentHeightDp(heightDp)}
             contentContainerStyle={[styles.column, styles.content, contentEnd, contentStyle]}
           >
             {children}
@@ -50,6 +56,11 @@ export function Screen({
         ) : (
           <View style={[styles.column, styles.fill, contentStyle]}>{children}</View>
         )}
+        {footer ? (
+          <View style={!isOverflowing && styles.hidden}>
+            <Separator />
+          </View>
+        ) : null}
         {footer && (
           <View
             style={[styles.column, styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}
@@ -64,6 +75,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  hidden: { opacity: 0 },
   column: { width: '100%', maxWidth: SIZE.maxContentWidth, alignSelf: 'center' },
   content: { flexGrow: 1, paddingHorizontal: SPACING.screenMargin },
   footer: { paddingHorizontal: SPACING.screenMargin, paddingTop: SPACING.md, gap: SPACING.buttonGap },

@@ -59,7 +59,8 @@ export function formatMonth(instant: Instant, language: Language): string {
 export function formatRelativeDay(instant: Instant, nowEpochMs: number, language: Language): string {
   const date = toDateTime(instant).toISODate();
   const now = toDateTime(nowEpochMs);
+  const yesterday = toDateTime(now.startOf('day').toMillis() - 1);
   if (date === now.toISODate()) return language === 'ja' ? '今日' : 'Today';
-  if (date === now.minus({ days: 1 }).toISODate()) return language === 'ja' ? '昨日' : 'Yesterday';
+  if (date === yesterday.toISODate()) return language === 'ja' ? '昨日' : 'Yesterday';
   return formatDay(instant, language);
 }

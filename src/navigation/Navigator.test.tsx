@@ -1,8 +1,11 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform, StatusBar } from 'react-native';
 import { parkCar } from '../testing/parkCar';
+import { freezeAnimations } from '../testing/freezeAnimations';
 import { renderApp } from '../testing/renderApp';
 import { press } from '../testing/userActions';
+
+beforeAll(freezeAnimations);
 
 const CALIBRATED = { calibration: { horizonY: 0.5, bonnetY: 0.9 } };
 
@@ -24,9 +27,8 @@ test('a covered screen stays mounted but is hidden from screen readers', async (
 test('a popped screen is unmounted after its exit', async () => {
   await renderApp({ arrange: ({ navigation }) => navigation.push({ name: 'storage' }) });
   await press('Back');
-  await waitFor(() =>
-    expect(screen.queryByTestId('screen-storage', { includeHiddenElements: true })).toBeNull(),
-  );
+  act(() => jest.runOnlyPendingTimers());
+  expect(screen.queryByTestId('screen-storage', { includeHiddenElements: true })).toBeNull();
 });
 
 test('a replaced screen is unmounted at once', async () => {

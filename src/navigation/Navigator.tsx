@@ -27,8 +27,11 @@ export function Navigator(): ReactElement {
   const orientation = definitions.findLast((definition) => definition.orientation)?.orientation ?? 'any';
 
   useEffect(() => devices.display.setOrientationLock(orientation), [devices, orientation]);
-  // The keyboard would otherwise stay over the screen that covers its field.
-  useEffect(() => () => Keyboard.dismiss(), [stack, isLocked]);
+  // A subscription runs before the next screen mounts; an effect would close that screen's own keyboard.
+  useEffect(() => navigation.subscribe(() => Keyboard.dismiss()), [navigation]);
+  useEffect(() => {
+    if (isLocked) Keyboard.dismiss();
+  }, [isLocked]);
 
   return (
     <View style={[styles.window, { backgroundColor: colors.background }]}>

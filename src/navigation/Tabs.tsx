@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useCallback, useMemo } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TabView } from 'react-native-tab-view';
 import { useStore } from 'zustand';
@@ -26,11 +26,6 @@ export function Tabs(): ReactElement {
   const showHome = useCallback(() => navigation.selectTab('home'), [navigation]);
   useAndroidBack(isActive && tab !== 'home' ? showHome : null);
 
-  function selectTab(selectedTab: TabName): void {
-    Keyboard.dismiss();
-    navigation.selectTab(selectedTab);
-  }
-
   return (
     <TabView
       lazy
@@ -44,7 +39,7 @@ export function Tabs(): ReactElement {
         routes: TAB_DEFINITIONS,
       }}
       onIndexChange={(index) => navigation.setState({ tab: TAB_DEFINITIONS[index]?.key ?? tab })}
-      renderTabBar={() => <TabBar selectedTab={tab} onSelect={selectTab} />}
+      renderTabBar={() => <TabBar selectedTab={tab} onSelect={navigation.selectTab} />}
       renderScene={({ route }) => (
         <WindowInsetsContext value={windowInsets}>
           <SafeAreaInsetsContext value={sceneInsets}>

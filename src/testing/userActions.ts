@@ -3,7 +3,8 @@ import type { FakeAppDevices } from '../../dev/fakes/createFakeAppDevices';
 
 /** Presses a control and lets the promises that it starts settle. */
 export async function press(name: string | RegExp, role = 'button'): Promise<void> {
-  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
+  const control = screen.getByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
 }
 
 /** The user leaves the app, runs `changeSettings` in the system settings, and comes back. */

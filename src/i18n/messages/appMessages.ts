@@ -4,7 +4,7 @@ export const appMessages = defineMessages(
   {
     speedLock: {
       title: 'Locked while moving',
-      message: 'No drive is running, so there are no warnings or clips. Stop somewhere safe to use the app.',
+      message: 'Warnings and recording are off.\nPark somewhere safe to start a drive.',
     },
     storageFailure: {
       title: 'Your data could not be opened',
@@ -20,17 +20,16 @@ export const appMessages = defineMessages(
   {
     speedLock: {
       title: '走行中は操作できません',
-      message:
-        '運転を開始していないため、警告も録画も行われません。安全な場所に停車してから操作してください。',
+      message: '警告と録画は動作していません。\n安全な場所に停車して操作してください。',
     },
     storageFailure: {
       title: 'データを開けませんでした',
       message:
-        'データは削除されていません。空き容量を確保し、アプリを最新版に更新してから、もう一度お試しください。',
+        'データは削除されていません。\n空き容量を確保し、アプリを更新してから\nもう一度お試しください。',
     },
     screenFailure: {
       title: '問題が発生しました',
-      message: '画面を表示できませんでした。保存済みの運転記録と映像に影響はありません。',
+      message: '画面を表示できませんでした。\n保存済みの記録と映像は残っています。',
     },
     emergencyNumbers: '緊急時は、警察 110番、救急 119番へ。',
   },

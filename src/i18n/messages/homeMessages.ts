@@ -4,7 +4,7 @@ export const homeMessages = defineMessages(
   {
     slogan: {
       caption: 'Traffic safety slogan',
-      issuedBy: (issuer: string) => `Issued by ${issuer}`,
+      issuedBy: (issuer: string) => issuer,
       play: 'Play the slogan',
       speechFailed: 'The slogan could not be spoken. Add a Japanese voice in your phone’s settings.',
     },
@@ -15,8 +15,8 @@ export const homeMessages = defineMessages(
       starting: 'Starting…',
     },
     insurerPrompt: {
-      title: 'Add your insurer’s accident line',
-      message: 'It will be ready beside 110 and 119 after an impact.',
+      title: 'Add your accident line',
+      message: 'After an impact, your insurer’s number appears beside 110 and 119.',
       action: 'Add number',
     },
     cameraNotice: {
@@ -25,7 +25,7 @@ export const homeMessages = defineMessages(
       action: 'Allow camera',
     },
     recovery: {
-      title: 'Your last drive was cut short',
+      title: 'Last drive interrupted',
       tripsKept: (count: number) =>
         count === 1
           ? 'The app was closed while driving. The trip was saved up to that point.'
@@ -36,7 +36,7 @@ export const homeMessages = defineMessages(
         count === 1 ? '1 clip could not be recovered.' : `${count} clips could not be recovered.`,
       sentenceSeparator: ' ',
       action: 'View trip',
-      failedTitle: 'Your last drive is not saved yet',
+      failedTitle: 'Last drive not saved yet',
       failedMessage: 'Nothing was deleted. Free some storage, then close and reopen the app.',
       failedAction: 'Manage storage',
     },

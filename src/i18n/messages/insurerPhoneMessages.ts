@@ -6,7 +6,7 @@ export const insurerPhoneMessages = defineMessages(
     label: 'Phone number',
     explanation:
       'You will find it on your policy or your insurer’s card. It is shown in Emergency contacts, beside 110 and 119.',
-    example: 'For example, 0120-000-000 or #8139',
+    example: 'For example, 0120-000-000',
     save: 'Save',
     clear: 'Clear the number',
     removalNote: 'Saving an empty field removes the number.',
@@ -27,7 +27,7 @@ export const insurerPhoneMessages = defineMessages(
     label: '電話番号',
     explanation:
       '保険証券や保険会社のカードに記載されています。緊急連絡先に、110番・119番と並んで表示されます。',
-    example: '例：0120-000-000、#8139',
+    example: '例：0120-000-000',
     save: '保存',
     clear: '入力を消去',
     removalNote: '空欄のまま保存すると、登録を削除します。',

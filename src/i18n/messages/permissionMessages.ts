@@ -12,7 +12,7 @@ export const permissionMessages = defineMessages(
     requests: {
       location: {
         title: 'Location',
-        reason: 'GPS measures your speed, draws your route and finds your region’s safety slogan.',
+        reason: 'GPS measures your speed and draws your route on the map.',
         note: 'Choose precise location, while using the app. A drive cannot start without it.',
       },
       camera: {
@@ -33,7 +33,7 @@ export const permissionMessages = defineMessages(
       },
       locationApproximate: {
         title: 'Precise location is needed',
-        message: 'An approximate location cannot measure your speed. Turn on precise location for this app.',
+        message: 'An approximate location cannot measure your speed. Turn on precise location.',
       },
       locationOff: {
         title: 'Location is switched off',
@@ -70,7 +70,7 @@ export const permissionMessages = defineMessages(
     requests: {
       location: {
         title: '位置情報',
-        reason: 'GPSで速度を測り、走行ルートを記録し、地域の交通安全スローガンをお届けします。',
+        reason: 'GPSで速度を測り、走ったルートを地図に記録します。',
         note: 'アプリの使用中に「正確な位置情報」を許可してください。運転の開始に必要です。',
       },
       camera: {

@@ -45,7 +45,7 @@ export const safetyMessages = defineMessages(
       },
       privacy: {
         title: 'Only on this phone',
-        body: 'Trips and clips are not backed up to the cloud. Export any clip that you need to keep.',
+        body: 'Trips and clips are not backed up to the cloud. Export clips to keep them.',
       },
     },
   },

@@ -7,8 +7,8 @@ import { useServices } from '../../app/ServicesContext';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { InlineError } from '../../components/InlineError';
-import { ScreenTitle } from '../../components/ScreenTitle';
 import { Text } from '../../components/Text';
+import { useObservableValue } from '../../components/useObservableValue';
 import type { Region } from '../../content/regions/Region';
 import { getSlogan } from '../../content/slogans/getSlogan';
 import { formatLongDay } from '../../i18n/dateFormatters';
@@ -37,7 +37,7 @@ function RegionName({ region }: { region: Region }): ReactElement {
 }
 
 /** The region and its slogan. Without a slogan, today's date heads the screen. */
-export function HomeHeading(): ReactElement {
+export function HomeHeading({ widthDp }: { widthDp: number }): ReactElement {
   const { devices, slogans, whereabouts } = useServices();
   const messages = useMessages(homeMessages).slogan;
   const language = useLanguage();
@@ -46,7 +46,9 @@ export function HomeHeading(): ReactElement {
   const slogan = region && getSlogan(region.code);
 
   const isActive = useIsScreenActive();
-  useEffect(() => (isActive ? slogans.speakOnceRegionIsKnown() : undefined), [isActive, slogans]);
+  // Also renders the date again when the app returns on another day.
+  const isShown = useObservableValue(devices.status.isInForeground) && isActive;
+  useEffect(() => (isShown ? slogans.speakOnceRegionIsKnown() : undefined), [isShown, slogans]);
 
   async function replaySlogan(): Promise<void> {
     setHasSpeechFailed(!(await slogans.speak()));
@@ -54,8 +56,10 @@ export function HomeHeading(): ReactElement {
 
   if (!region || !slogan) {
     return (
-      <View>
-        <ScreenTitle title={formatLongDay(devices.clock.getEpochMs(), language)} />
+      <View style={[styles.heading, styles.dateHeading]}>
+        <Text variant="title2" role="heading">
+          {formatLongDay(devices.clock.getEpochMs(), language)}
+        </Text>
         {region && <RegionName region={region} />}
       </View>
     );
@@ -66,14 +70,15 @@ export function HomeHeading(): ReactElement {
         <RegionName region={region} />
         <IconButton icon={Volume2} label={messages.play} onPress={replaySlogan} />
       </View>
-      <SloganBlock slogan={slogan} />
+      <SloganBlock slogan={slogan} widthDp={widthDp} />
       {hasSpeechFailed && <InlineError message={messages.speechFailed} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: SPACING.sm, paddingTop: SPACING.md },
+  heading: { gap: SPACING.sm },
+  dateHeading: { paddingTop: SPACING.sm },
   topLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.md },
   region: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 6 },
   regionText: { flexShrink: 1 },

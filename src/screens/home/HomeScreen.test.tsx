@@ -4,8 +4,11 @@ import facilities from '../../content/data/facilities.json';
 import { getSlogan } from '../../content/slogans/getSlogan';
 import { saveTestClip, saveTestTrip } from '../../testing/testRecords';
 import { parkCar } from '../../testing/parkCar';
+import { freezeAnimations } from '../../testing/freezeAnimations';
 import { renderApp } from '../../testing/renderApp';
 import { press, visitSystemSettings } from '../../testing/userActions';
+
+beforeAll(freezeAnimations);
 
 const SHIZUOKA = { lat: 34.9756, lon: 138.3828 };
 const OSAKA = { lat: 34.6863, lon: 135.52 };
@@ -17,7 +20,7 @@ describe('the slogan', () => {
     await parkCar(devices, SHIZUOKA);
     expect(screen.getByRole('heading', { name: SLOGAN.text })).toBeOnTheScreen();
     expect(screen.getByText(SLOGAN.translation)).toBeOnTheScreen();
-    expect(screen.getByText(/Issued by Shizuoka Prefecture/)).toBeOnTheScreen();
+    expect(screen.getByText(/slogan · Shizuoka Prefecture/)).toBeOnTheScreen();
   });
 
   test('has no translation in Japanese', async () => {

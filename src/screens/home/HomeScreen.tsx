@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../components/Screen';
-import { SPACING } from '../../theme/metrics';
+import { SIZE, SPACING } from '../../theme/metrics';
 import { CameraNotice } from './CameraNotice';
 import { FacilityPrompt } from './FacilityPrompt';
 import { HomeHeading } from './HomeHeading';
@@ -10,11 +11,24 @@ import { RecoveryNotice } from './RecoveryNotice';
 import { StartDriveButton } from './StartDriveButton';
 
 export function HomeScreen(): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  // In a landscape mount, Start drive stands beside the slogan so that it needs no scrolling.
+  const isSideBySide = width > height;
+  const contentWidthDp =
+    Math.min(width - insets.left - insets.right, SIZE.maxContentWidth) - 2 * SPACING.screenMargin;
+  const columnWidthDp = isSideBySide ? (contentWidthDp - SPACING.xl) / 2 : contentWidthDp;
   return (
     <>
       <Screen contentStyle={styles.content}>
-        <HomeHeading />
-        <StartDriveButton />
+        <View style={[styles.top, isSideBySide && styles.sideBySide]}>
+          <View style={isSideBySide && styles.column}>
+            <HomeHeading widthDp={columnWidthDp} />
+          </View>
+          <View style={isSideBySide && styles.column}>
+            <StartDriveButton />
+          </View>
+        </View>
         <RecoveryNotice />
         <CameraNotice />
         <InsurerPrompt />
@@ -24,4 +38,9 @@ export function HomeScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.xl } });
+const styles = StyleSheet.create({
+  content: { gap: SPACING.xl, paddingTop: SPACING.md },
+  top: { gap: SPACING.xl },
+  sideBySide: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

@@ -5,18 +5,17 @@ import type { Slogan } from '../../content/slogans/getSlogan';
 import { homeMessages } from '../../i18n/messages/homeMessages';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useMessages } from '../../i18n/useMessages';
-import { SIZE, SPACING } from '../../theme/metrics';
+import { SPACING } from '../../theme/metrics';
 import { MAX_FONT_SCALE } from '../../theme/typography';
 import { layoutSlogan } from './layoutSlogan';
 
-export function SloganBlock({ slogan }: { slogan: Slogan }): ReactElement {
+export function SloganBlock({ slogan, widthDp }: { slogan: Slogan; widthDp: number }): ReactElement {
   const language = useLanguage();
   const messages = useMessages(homeMessages).slogan;
-  const { width, fontScale } = useWindowDimensions();
-  const textWidthDp = Math.min(width, SIZE.maxContentWidth) - 2 * SPACING.screenMargin;
+  const { fontScale } = useWindowDimensions();
   const { lines, ...size } = layoutSlogan(
     slogan.phrases,
-    textWidthDp / Math.min(fontScale, MAX_FONT_SCALE.slogan),
+    widthDp / Math.min(fontScale, MAX_FONT_SCALE.slogan),
   );
   const issuer = language === 'ja' ? slogan.issuer : slogan.englishIssuer;
   return (
@@ -24,7 +23,11 @@ export function SloganBlock({ slogan }: { slogan: Slogan }): ReactElement {
       <Text variant="slogan" role="heading" aria-label={slogan.text} accessibilityLanguage="ja" style={size}>
         {lines.join('\n')}
       </Text>
-      {language === 'en' && <Text>{slogan.translation}</Text>}
+      {language === 'en' && (
+        <Text variant="callout" weight="500">
+          {slogan.translation}
+        </Text>
+      )}
       <Text variant="caption" color="textSecondary">
         {issuer ? `${messages.caption} · ${messages.issuedBy(issuer)}` : messages.caption}
       </Text>

@@ -86,6 +86,7 @@ export function StartDriveButton(): ReactElement {
 
 const useStyles = createStyles((colors) => ({
   button: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     padding: SPACING.xl,

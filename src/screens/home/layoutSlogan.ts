@@ -4,6 +4,8 @@ const SIZES = [
   { fontSize: 30, lineHeight: 41, maxLineCount: 3 },
 ];
 const SMALLEST_SIZE = { fontSize: 24, lineHeight: 34 };
+/** A wave dash opens a slogan's subtitle, which starts a line of its own. */
+const SUBTITLE_START = /^[~〜～]/;
 
 export interface SloganLayout {
   lines: string[];
@@ -20,7 +22,8 @@ function packLines(phrases: string[], maxCharacterCount: number): string[] {
   const lines: string[] = [];
   let line = '';
   for (const phrase of phrases) {
-    if (line !== '' && countCharacters(line + phrase) > maxCharacterCount) {
+    const isBreakDue = SUBTITLE_START.test(phrase) || countCharacters(line + phrase) > maxCharacterCount;
+    if (line !== '' && isBreakDue) {
       lines.push(line);
       line = '';
     }

@@ -1,6 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { freezeAnimations } from '../../testing/freezeAnimations';
 import { renderApp } from '../../testing/renderApp';
 import { press } from '../../testing/userActions';
+
+beforeAll(freezeAnimations);
 
 async function typeNumber(text: string, insurerPhone: string | null = null) {
   const services = await renderApp({

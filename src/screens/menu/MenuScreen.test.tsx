@@ -4,8 +4,11 @@ import { getInsurers } from '../../content/insurers/getInsurers';
 import { openStorage } from '../../storage/openStorage';
 import { KEYS } from '../../storage/storageLayout';
 import type { TestOptions } from '../../testing/createTestServices';
+import { freezeAnimations } from '../../testing/freezeAnimations';
 import { renderApp } from '../../testing/renderApp';
 import { press } from '../../testing/userActions';
+
+beforeAll(freezeAnimations);
 
 const INSURER = getInsurers().find(({ accountUrl }) => accountUrl)!;
 

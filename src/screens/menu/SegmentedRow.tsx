@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { SPACING } from '../../theme/metrics';
 
 /** Two options fit beside the label at this width; with larger text they move under it. */
-const INLINE_CONTROL_WIDTH_DP = 164;
+const INLINE_CONTROL_WIDTH_DP = 168;
 const MAX_INLINE_FONT_SCALE = 1.1;
 
 export interface SegmentedRowProps<Value> extends SegmentedControlProps<Value> {

@@ -1,7 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import type { FakeAppDevices } from '../../../dev/fakes/createFakeAppDevices';
+import { freezeAnimations } from '../../testing/freezeAnimations';
 import { renderApp } from '../../testing/renderApp';
 import { press, visitSystemSettings } from '../../testing/userActions';
+
+beforeAll(freezeAnimations);
 
 const refuseLocation = (devices: FakeAppDevices) => (devices.permissions.states.location = 'denied');
 const allowApproximateOnly = (devices: FakeAppDevices) =>

@@ -16,7 +16,11 @@ export function DamageNotice({ locations }: { locations: string[] }): ReactEleme
       title={messages.damagedTitle}
       message={messages.damagedMessage(locations.length)}
     >
-      {locations.includes(KEYS.settings) && <Text variant="callout">{messages.damagedSettings}</Text>}
+      {locations.includes(KEYS.settings) && (
+        <Text variant="callout" weight="500">
+          {messages.damagedSettings}
+        </Text>
+      )}
     </Notice>
   );
 }

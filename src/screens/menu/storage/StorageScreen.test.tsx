@@ -1,10 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import type { Clip } from '../../../storage/recordSchemas';
 import type { TestServices } from '../../../testing/createTestServices';
+import { freezeAnimations } from '../../../testing/freezeAnimations';
 import { renderScreen } from '../../../testing/renderScreen';
 import { saveTestClip, saveTestTrip } from '../../../testing/testRecords';
 import { press } from '../../../testing/userActions';
 import { StorageScreen } from './StorageScreen';
+
+beforeAll(freezeAnimations);
 
 const MS_PER_DAY = 86_400_000;
 

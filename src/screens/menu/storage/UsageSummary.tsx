@@ -41,6 +41,7 @@ export function UsageSummary({ usage }: { usage: StorageUsage }): ReactElement {
           .map(({ label, sizeBytes, color }) => (
             <View key={label} style={[styles.barPart, { flex: sizeBytes, backgroundColor: color }]} />
           ))}
+        <View style={{ flex: usage.freeBytes }} />
       </View>
       {parts.map(({ label, sizeBytes, color }) => (
         <View key={label} accessible style={styles.legendLine}>
