@@ -1,4 +1,5 @@
 import { ArticleScreen } from '../screens/advice/ArticleScreen';
+import { DiagnosticsScreen } from '../screens/diagnostics/DiagnosticsScreen';
 import { DriveScreen } from '../screens/drive/DriveScreen';
 import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
 import { InsurerPhoneScreen } from '../screens/menu/InsurerPhoneScreen';
@@ -35,6 +36,7 @@ const ROUTE_DEFINITIONS: RouteDefinitions = {
   insurerPicker: { render: () => <InsurerPickerScreen /> },
   storage: { render: () => <StorageScreen /> },
   safetyNotice: { render: () => <SafetyNoticeScreen /> },
+  diagnostics: { render: () => <DiagnosticsScreen /> },
   licences: { render: () => <LicencesScreen /> },
   licenceText: { render: ({ licenceName }) => <LicenceTextScreen licenceName={licenceName} /> },
 };
