@@ -24,7 +24,7 @@ export const commonMessages = defineMessages(
     notNow: '今はしない',
     offline: 'オフライン',
     tryAgain: 'もう一度試す',
-    saveFailed: '変更を保存できませんでした。空き容量を確保して、もう一度お試しください。',
+    saveFailed: '変更を保存できませんでした。\n空き容量を確認してください。',
     startDrive: '運転を開始',
     emergencyContacts: '緊急連絡先',
     tabs: { home: 'ホーム', history: '履歴', advice: 'アドバイス', menu: 'メニュー' },

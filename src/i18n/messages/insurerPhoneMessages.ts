@@ -25,8 +25,7 @@ export const insurerPhoneMessages = defineMessages(
   },
   {
     label: '電話番号',
-    explanation:
-      '保険証券や保険会社のカードに記載されています。緊急連絡先に、110番・119番と並んで表示されます。',
+    explanation: '番号は保険証券などで確認できます。\n登録すると、緊急連絡先に表示されます。',
     example: '例：0120-000-000',
     save: '保存',
     clear: '入力を消去',
@@ -40,7 +39,7 @@ export const insurerPhoneMessages = defineMessages(
       misplacedSymbol: '「+」と「#」は先頭にだけ使えます。',
       foreignNumber: '日本の番号を入力してください。使える国番号は +81 だけです。',
       invalidPrefix: '0120 や 03 などの市外局番、+81、または # から入力してください。',
-      tooShort: '桁が足りません。電話番号は10桁か11桁、# のあとは4桁です。',
+      tooShort: '桁が足りません。10桁か11桁、\nまたは # と4桁で入力してください。',
       tooLong: '桁が多すぎます。内線を付けずに、番号を1つだけ入力してください。',
     },
   },

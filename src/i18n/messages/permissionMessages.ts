@@ -23,7 +23,7 @@ export const permissionMessages = defineMessages(
       motion: {
         title: 'Motion',
         reason: 'Motion sensors notice impacts, hard braking and sharp steering.',
-        note: 'Your phone may call this fitness or physical activity, or may not ask at all.',
+        note: 'Your phone may call this “fitness”, or may not ask at all.',
       },
     },
     problems: {
@@ -70,18 +70,18 @@ export const permissionMessages = defineMessages(
     requests: {
       location: {
         title: '位置情報',
-        reason: 'GPSで速度を測り、走ったルートを地図に記録します。',
-        note: 'アプリの使用中に「正確な位置情報」を許可してください。運転の開始に必要です。',
+        reason: 'GPSで速度を測り、\n走ったルートを地図に記録します。',
+        note: '運転を開始するために必要です。\n「正確な位置情報」を許可してください。',
       },
       camera: {
         title: 'カメラ',
-        reason: '前の車との距離を見守り、衝撃の前後10秒ずつの映像を保存します。',
-        note: '映像の解析と保存は、この端末の中だけで行います。音声は録音しません。',
+        reason: '前の車との距離を見守り、\n衝撃の前後10秒ずつを録画します。',
+        note: '映像の解析と保存は端末内で行います。\n音声は録音しません。',
       },
       motion: {
         title: 'モーション',
-        reason: 'モーションセンサーで、衝撃や急ブレーキ、急ハンドルを検知します。',
-        note: '「フィットネス」や「身体活動」と表示される端末や、確認が出ない端末もあります。',
+        reason: '端末の動きから、衝撃や\n急ブレーキ、急ハンドルを検知します。',
+        note: '「フィットネス」と表示される端末や、\n確認が出ない端末もあります。',
       },
     },
     problems: {

@@ -47,7 +47,7 @@ export const storageMessages = defineMessages(
     exportNote: 'すべての映像を写真ライブラリにコピーします。映像の削除は、履歴の各記録から行えます。',
     exportProgress: (clipNumber, clipCount) => `書き出し中 ${clipNumber} / ${clipCount}`,
     stopExport: '中止',
-    exported: (count) => `${formatCount(count)}件の映像を写真ライブラリに保存しました。`,
+    exported: (count) => `${formatCount(count)}件の映像を書き出しました。`,
     exportFailed: (count) => `${formatCount(count)}件は書き出せませんでした。アプリ内の映像はそのままです。`,
     exportDenied: '写真ライブラリへの追加が許可されていません。',
     deleteHeading: '古い運転記録',
@@ -57,7 +57,7 @@ export const storageMessages = defineMessages(
     deleteNote: '映像のある記録は削除されません。',
     deleteTitle: (count) => `${formatCount(count)}件の記録を削除しますか？`,
     deleteMessage: (date) =>
-      `${date}より前のルート、イベント、診断を削除します。元には戻せません。映像のある記録は残ります。`,
+      `${date}より前の記録を削除します。元には戻せません。\n映像のある記録は残ります。`,
     deleted: (count) => `${formatCount(count)}件の記録を削除しました。`,
     deleteFailed: '一部の記録を削除できませんでした。映像のある記録はそのままです。',
     damagedTitle: '読み込めないデータがあります',

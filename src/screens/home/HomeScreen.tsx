@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../components/Screen';
+import { RecentTrips } from '../../components/trip/RecentTrips';
 import { SIZE, SPACING } from '../../theme/metrics';
 import { CameraNotice } from './CameraNotice';
 import { FacilityPrompt } from './FacilityPrompt';
@@ -32,6 +33,7 @@ export function HomeScreen(): ReactElement {
         <RecoveryNotice />
         <CameraNotice />
         <InsurerPrompt />
+        <RecentTrips />
       </Screen>
       <FacilityPrompt />
     </>
