@@ -2,10 +2,14 @@ const NATIVE_PRESET_TESTS = ['<rootDir>/**/*.test.tsx', '<rootDir>/src/phone/**/
 const UNTRANSPILED_PACKAGES = ['react-native', '@react-native', 'expo', '@expo', '@mhpdev'];
 
 module.exports = {
+  // Tests simulate long drives and assert nothing about speed, so only a hang should time out.
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'logic',
       testEnvironment: 'node',
+      // Looking up a global in Jest's sandbox is slow, and the estimators call these for each sample.
+      sandboxInjectedGlobals: ['Math', 'Number'],
       testMatch: ['<rootDir>/{src,dev,tools}/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/phone/'],
     },
@@ -15,7 +19,10 @@ module.exports = {
       testMatch: NATIVE_PRESET_TESTS,
       moduleNameMapper: {
         '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+        // The preset's resolver would choose the ES module build.
+        '^mediabunny$': require.resolve('mediabunny'),
       },
+      transform: { '\\.(tflite|wav)$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
       transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     },
   ],
