@@ -14,10 +14,7 @@ import warningLights from '../data/advice/warningLights.json';
 import weather from '../data/advice/weather.json';
 import type { AdviceArticle, AdviceCategory } from './AdviceArticle';
 
-/**
- * The common troubles first, then the rest by category. With `category`, its own articles precede related ones.
- * The data is named only inside this function, so Metro's inline requires load it on the first call.
- */
+/** The common troubles first, then the rest. With `category`, its own articles precede related ones. */
 export function getArticles(category: AdviceCategory | null = null): AdviceArticle[] {
   const articles = [
     battery,

@@ -5,15 +5,12 @@ import { getArticles } from '../getArticles';
 import { JapaneseTokenizer } from './JapaneseTokenizer';
 import { normalizeText } from './normalizeText';
 import { tokenizeEnglish } from './tokenizeEnglish';
+import { Vocabulary } from './Vocabulary';
 
 const FIELD_BOOSTS = { title: 3, keywords: 3, summary: 1, body: 0.3 };
 const COMMON_TROUBLE_BOOST = 1.4;
 /** Results far below the best share only an incidental word with the query. */
 const MIN_SCORE_RATIO = 0.1;
-/** One edit turns a shorter word into too many others. */
-const MIN_FUZZY_TERM_LENGTH = 4;
-/** Edits allowed for each character of a misspelt term. */
-const FUZZY_EDIT_RATIO = 0.2;
 /** Bounds the work for pasted text. */
 export const MAX_QUERY_LENGTH = 100;
 /** About one frame of work on Hermes. */
@@ -24,14 +21,14 @@ type Field = keyof typeof FIELD_BOOSTS;
 /** Searches both languages at once, whatever the language of the screen. */
 export class AdviceIndex {
   private readonly japaneseTokenizer = new JapaneseTokenizer();
-  private readonly indexedTerms = new Set<string>();
+  private readonly vocabulary = new Vocabulary();
   private readonly articlesById = new Map<string, AdviceArticle>();
   private readonly miniSearch = new MiniSearch<AdviceArticle>({
     fields: Object.keys(FIELD_BOOSTS),
     extractField: (article, field) => (field === 'id' ? article.id : getFieldText(article, field as Field)),
     tokenize: (text) => this.tokenize(text),
     processTerm: (term) => {
-      this.indexedTerms.add(term);
+      this.vocabulary.add(term);
       return term;
     },
   });
@@ -69,15 +66,15 @@ export class AdviceIndex {
   }
 
   private searchTerms(terms: string[]): SearchResult[] {
+    const corrections = terms.flatMap((term) => this.vocabulary.findCorrections(term));
+    const lastTerm = terms[terms.length - 1];
     return this.miniSearch.search(terms.join(' '), {
-      tokenize: () => terms,
+      tokenize: () => [...terms, ...corrections],
       processTerm: (term) => term,
       boost: FIELD_BOOSTS,
       boostDocument: (id) => (this.articlesById.get(id)?.isCommon ? COMMON_TROUBLE_BOOST : 1),
-      prefix: (term, index) => index === terms.length - 1 && (index === 0 || !this.indexedTerms.has(term)),
-      // A known word is never corrected: "fire" must not find "tyre".
-      fuzzy: (term) =>
-        term.length >= MIN_FUZZY_TERM_LENGTH && !this.indexedTerms.has(term) && FUZZY_EDIT_RATIO,
+      // Only the last word can be unfinished.
+      prefix: (term) => term === lastTerm && (terms.length === 1 || !this.vocabulary.has(term)),
     });
   }
 

@@ -40,11 +40,11 @@ export function tokenizeEnglish(text: string): string[] {
   return terms;
 }
 
-/** "brakes", "braked" and "braking" become "brak"; "skidding" becomes "skid". */
+/** "brakes", "braking" and the half-typed "brakin" become "brak"; "skidding" becomes "skid". */
 function getStem(word: string): string {
   return word
     .replace(/^(.{3,})ies$/, '$1y')
     .replace(/^(.{2,}[^s])s$/, '$1')
-    .replace(/^(.{3,}?)(?:ing|ed|e)$/, '$1')
+    .replace(/^(.{3,}?)(?:ing?|ed|e)$/, '$1')
     .replace(/([dgmnpt])\1$/, '$1');
 }
