@@ -30,6 +30,12 @@ test.each([
   expect(devices.externalApps.openedUrls).toEqual([expectedUrl]);
 });
 
+test('repeats a call above the steps when it is the first action', async () => {
+  await renderScreen(<ArticleScreen articleId="first-aid" />);
+  expect(screen.getAllByRole('button', { name: /^Call Ambulance/ })).toHaveLength(2);
+  expect(screen.getAllByRole('button', { name: /^Call Police/ })).toHaveLength(1);
+});
+
 test('dials the saved insurer line', async () => {
   const { devices } = await renderScreen(<ArticleScreen articleId="insurance-claim" />, {
     settings: { insurerPhone: '0120-000-000' },

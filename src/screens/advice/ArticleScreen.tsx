@@ -4,6 +4,7 @@ import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
+import { CONTACT_NUMBERS } from '../../content/advice/AdviceArticle';
 import { getArticle } from '../../content/advice/getArticle';
 import { adviceMessages } from '../../i18n/messages/adviceMessages';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -22,6 +23,10 @@ export function ArticleScreen({ articleId }: { articleId: string }): ReactElemen
   const language = useLanguage();
   const article = getArticle(articleId);
   const { firstAction, steps, warnings } = article.body[language];
+  // When the first thing to do is to dial, nobody should have to scroll for the button.
+  const urgentCall = article.calls.find(
+    ({ contact }) => contact !== 'insurer' && firstAction.includes(CONTACT_NUMBERS[contact]),
+  );
   return (
     <Screen header={<ScreenHeader />} contentStyle={styles.content}>
       <View style={styles.titles}>
@@ -43,6 +48,7 @@ export function ArticleScreen({ articleId }: { articleId: string }): ReactElemen
           {firstAction}
         </Text>
       </View>
+      {urgentCall && <CallCard call={urgentCall} />}
       <ArticleSection title={messages.steps}>
         {steps.map((step, index) => (
           <ArticleListItem key={step} stepNumber={index + 1} text={step} />

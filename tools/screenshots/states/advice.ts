@@ -10,10 +10,8 @@ async function search({ services, devices, type }: ActContext, query: string): P
   await type(adviceMessages[devices.language].searchPlaceholder, query);
 }
 
-async function openArticle({ services, tap, devices }: ActContext, articleId: string): Promise<void> {
+function openArticle({ services }: ActContext, articleId: string): void {
   services.navigation.push({ name: 'article', articleId });
-  // A tap waits until the screen has slid in.
-  await tap(adviceMessages[devices.language].firstAction);
 }
 
 export const states: ScreenshotState[] = [
@@ -42,10 +40,13 @@ export const states: ScreenshotState[] = [
     },
   },
   { name: 'article', act: (context) => openArticle(context, 'flat-battery') },
+  { name: 'article-urgent', act: (context) => openArticle(context, 'first-aid') },
   {
     name: 'article-calls',
     async act(context) {
-      await openArticle(context, 'accident-first-steps');
+      openArticle(context, 'accident-first-steps');
+      // Unlike a scroll, a tap waits until the screen has slid in.
+      await context.tap(adviceMessages[context.devices.language].calls);
       await context.scroll(END_OF_ARTICLE_DP);
     },
   },
@@ -56,7 +57,7 @@ export const states: ScreenshotState[] = [
       devices.externalApps.error = new Error('No application handles tel: URLs.');
     },
     async act(context) {
-      await openArticle(context, 'level-crossing');
+      openArticle(context, 'level-crossing');
       await context.tap('110');
       await context.scroll(END_OF_ARTICLE_DP);
     },
