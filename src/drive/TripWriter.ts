@@ -4,6 +4,7 @@ import type { Coordinates, LocationFix } from '../devices/LocationProvider';
 import { createRecordId } from '../storage/createRecordId';
 import type { Storage } from '../storage/openStorage';
 import type { DrivingEvent, DrivingEventType, RoutePoint, TripRecord } from '../storage/recordSchemas';
+import { getTripKey } from '../storage/storageLayout';
 import { Timeline } from '../storage/Timeline';
 import type { PauseReason } from './DriveState';
 import { saveEndedTrip } from './saveEndedTrip';
@@ -45,7 +46,7 @@ export class TripWriter {
   ) {
     this.startMs = this.flushedMs = clock.getTimestampMs();
     this.timeline = new Timeline(this.startMs, clock.getEpochMs());
-    this.tripId = createRecordId(clock.getEpochMs());
+    this.tripId = createRecordId();
     this.record = {
       id: this.tripId,
       startedAt: this.timeline.toIso(this.startMs),
@@ -69,7 +70,7 @@ export class TripWriter {
   addEvent({ type, timestampMs, magnitude, speedMps, position }: DetectedEvent): void {
     const t = this.timeline.toIso(timestampMs);
     this.unsavedEvents.push({
-      id: createRecordId(Date.parse(t)),
+      id: createRecordId(),
       tripId: this.tripId,
       type,
       t,
@@ -138,11 +139,7 @@ export class TripWriter {
   }
 
   private attemptWrite(write: () => void): void {
-    try {
-      write();
-    } catch {
-      this.hasWriteFailed = true;
-    }
+    if (!this.storage.problems.attempt(getTripKey(this.tripId), write)) this.hasWriteFailed = true;
   }
 }
 

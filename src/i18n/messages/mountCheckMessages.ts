@@ -19,7 +19,6 @@ export const mountCheckMessages = defineMessages(
       straighten: 'Straighten the phone',
     },
     cameraFailed: 'The camera did not start. Close other apps that use it.',
-    saveFailed: 'The lines could not be saved. Free some storage, or skip.',
     getPositionText: (percent: number) => `${percent}% from the top`,
   },
   {
@@ -40,7 +39,6 @@ export const mountCheckMessages = defineMessages(
       straighten: '左右の傾きを直してください',
     },
     cameraFailed: 'カメラを起動できません。カメラを使っているほかのアプリを閉じてください。',
-    saveFailed: '保存できませんでした。空き容量を増やすか、スキップしてください。',
     getPositionText: (percent: number) => `上から${percent}%`,
   },
 );

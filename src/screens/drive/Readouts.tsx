@@ -11,6 +11,8 @@ const SIZES = {
   regular: { lineHeight: 88, twoDigits: 88, threeDigits: 64 },
   compact: { lineHeight: 70, twoDigits: 68, threeDigits: 52 },
 };
+/** Text is centred in its line, so smaller digits must move down by half their loss in height. */
+const BASELINE_SHIFT = 0.36;
 const MAX_FONT_SCALE = 1.15;
 
 interface ReadoutProps {
@@ -35,7 +37,7 @@ function Readout({ label, value, unit, isCompact, isWarning = false }: ReadoutPr
           {messages.approximate}
         </Text>
       </Text>
-      <View style={styles.value}>
+      <View style={[styles.value, { top: (twoDigits - fontSize) * BASELINE_SHIFT }]}>
         <Text
           variant="readout"
           isTabular

@@ -50,11 +50,11 @@ export function GuideLine({ kind, label, valueText, y, onMove }: GuideLineProps)
       style={[styles.row, { top: y - HEIGHT / 2 }]}
     >
       <Svg width="100%" height={HEIGHT} style={styles.line}>
-        <Line {...line} stroke={colors.cameraChip} strokeWidth={4} />
+        <Line {...line} stroke={colors.cameraChip} strokeWidth={4.5} />
         <Line
           {...line}
           stroke={color}
-          strokeWidth={2}
+          strokeWidth={2.5}
           strokeDasharray={kind === 'bonnet' ? [9, 6] : undefined}
         />
       </Svg>

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { useControlLayout } from '../../components/camera/useControlLayout';
 import { InlineError } from '../../components/InlineError';
 import { Text } from '../../components/Text';
+import { useSettingsUpdate } from '../../components/useSettingsUpdate';
 import type { CameraGeometry } from '../../devices/Camera';
 import { CALIBRATION_KEYS, getOrientation } from '../../drive/calibrationSettings';
 import { commonMessages } from '../../i18n/messages/commonMessages';
@@ -30,7 +31,8 @@ export function MountCheckScreen({ next }: { next: 'drive' | 'back' }): ReactEle
   const geometry = useStore(camera.store, (state) => state.geometry);
   const tilt = useMountTilt(isActive);
   const [edits, setEdits] = useState<Partial<Settings>>({});
-  const [status, setStatus] = useState<'editing' | 'saveFailed' | 'leaving'>('editing');
+  const [isLeaving, setIsLeaving] = useState(false);
+  const { saveSettings, errorMessage } = useSettingsUpdate();
 
   const key = CALIBRATION_KEYS[geometry ? getOrientation(geometry) : 'portrait'];
   const calibration =
@@ -38,19 +40,14 @@ export function MountCheckScreen({ next }: { next: 'drive' | 'back' }): ReactEle
     (edits[key] ?? storage.settings.getState()[key] ?? guessCalibration(geometry, tilt?.pitchDeg ?? 0));
 
   async function leave(): Promise<void> {
-    setStatus('leaving');
+    setIsLeaving(true);
     await camera.close();
     if (next === 'drive') await drive.startAfterMountCheck();
     else navigation.pop();
   }
 
   function save(): void {
-    try {
-      storage.updateSettings({ [key]: calibration });
-    } catch {
-      return setStatus('saveFailed');
-    }
-    void leave();
+    if (saveSettings({ [key]: calibration })) void leave();
   }
 
   const heading = (
@@ -73,11 +70,7 @@ export function MountCheckScreen({ next }: { next: 'drive' | 'back' }): ReactEle
   );
   const guidance = (
     <ScrollView style={isLandscape ? styles.fill : styles.portraitGuidance}>
-      {status === 'saveFailed' ? (
-        <InlineError message={messages.saveFailed} />
-      ) : (
-        <MountLegend isCompact={isCompact} />
-      )}
+      {errorMessage ? <InlineError message={errorMessage} /> : <MountLegend isCompact={isCompact} />}
     </ScrollView>
   );
   const buttons = (
@@ -86,7 +79,7 @@ export function MountCheckScreen({ next }: { next: 'drive' | 'back' }): ReactEle
         label={next === 'drive' ? messages.skip : common.cancel}
         variant="secondary"
         size="drive"
-        isDisabled={status === 'leaving'}
+        isDisabled={isLeaving}
         onPress={() => void leave()}
         style={styles.skip}
       />
@@ -94,7 +87,7 @@ export function MountCheckScreen({ next }: { next: 'drive' | 'back' }): ReactEle
         label={common.done}
         size="drive"
         isDisabled={!calibration}
-        isBusy={status === 'leaving'}
+        isBusy={isLeaving}
         onPress={save}
         style={styles.fill}
       />

@@ -17,7 +17,7 @@ export function MountLegend({ isCompact }: { isCompact: boolean }): ReactElement
     { icon: Smartphone, color: 'textSecondary', title: messages.mount, hint: messages.mountHint },
   ] as const;
   return (
-    <View style={[styles.legend, { gap: isCompact ? SPACING.xs : SPACING.buttonGap }]}>
+    <View style={[styles.legend, { gap: isCompact ? 6 : SPACING.buttonGap }]}>
       {items.map(({ icon, color, title, hint }) => (
         <View key={title} accessible style={styles.item}>
           <Icon icon={icon} color={color} strokeWidth={icon === Smartphone ? 2 : 3} />

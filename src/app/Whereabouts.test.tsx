@@ -1,0 +1,72 @@
+import { SimulatedDrive } from '../../dev/simulation/SimulatedDrive';
+import { KMH_PER_MPS } from '../analysis/units';
+import facilities from '../content/data/facilities.json';
+import type { Coordinates } from '../devices/LocationProvider';
+import { createTestServices } from '../testing/createTestServices';
+
+const SHIZUOKA = { lat: 34.9756, lon: 138.3828 };
+const FACILITY = facilities[0]!;
+
+async function launchAt({ lat, lon }: Coordinates, speedKmh = 0) {
+  const services = createTestServices({ settings: { calibration: { horizonY: 0.5, bonnetY: 1 } } });
+  services.start();
+  new SimulatedDrive(services.devices, {
+    position: { lat, lon },
+    speedMps: speedKmh / KMH_PER_MPS,
+    noiseScale: 0,
+  });
+  await services.devices.clock.advanceBy(5000);
+  return services;
+}
+
+test('the region is resolved from the first fixes', async () => {
+  const { whereabouts } = await launchAt(SHIZUOKA);
+  expect(whereabouts.store.getState().region?.code).toBe('JP-22');
+});
+
+test('the slogan is spoken once for each launch', async () => {
+  const { devices, slogans } = await launchAt(SHIZUOKA);
+  slogans.speakOnceRegionIsKnown()();
+  slogans.speakOnceRegionIsKnown();
+  await devices.clock.advanceBy(10_000);
+  expect(devices.speaker.utterances).toMatchObject([{ language: 'ja' }]);
+});
+
+test.each([
+  [4, false],
+  [6, true],
+])('at %i km/h isLocked is %s', async (speedKmh, expected) => {
+  const { whereabouts } = await launchAt(SHIZUOKA, speedKmh);
+  expect(whereabouts.store.getState().isLocked).toBe(expected);
+});
+
+test('a facility is offered while parked at it', async () => {
+  const { whereabouts } = await launchAt(FACILITY);
+  expect(whereabouts.store.getState().nearbyFacility?.facility.id).toBe(FACILITY.id);
+});
+
+test('a facility is not offered while moving', async () => {
+  const { whereabouts } = await launchAt(FACILITY, 30);
+  expect(whereabouts.store.getState().nearbyFacility).toBeNull();
+});
+
+test('a dismissed facility is not offered again', async () => {
+  const { devices, whereabouts } = await launchAt(FACILITY);
+  whereabouts.dismissFacility();
+  await devices.clock.advanceBy(5000);
+  expect(whereabouts.store.getState().nearbyFacility).toBeNull();
+});
+
+test('location is released in the background', async () => {
+  const { devices } = await launchAt(SHIZUOKA);
+  devices.status.isInForeground.set(false);
+  await devices.clock.advanceBy(0);
+  expect(devices.location.listenerCount).toBe(0);
+});
+
+test('a drive is the only user of location while it runs', async () => {
+  const { devices, drive } = await launchAt(SHIZUOKA);
+  await drive.requestStart();
+  await devices.clock.advanceBy(0);
+  expect(devices.location.listenerCount).toBe(1);
+});
