@@ -11,6 +11,8 @@ import { COLOR_SCHEMES, LANGUAGES, PHONE_SIZES, type Launch } from './variants';
 import { writeContactSheets } from './writeContactSheets';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+/** Each page keeps a renderer and the compositor busy. */
+const CONCURRENT_PAGE_COUNT = Math.ceil(availableParallelism() / 2);
 
 const { values: options, positionals: filters } = parseArgs({
   allowPositionals: true,
@@ -55,7 +57,7 @@ async function listMatchingStates(browser: Browser, pageUrl: string): Promise<St
 
 async function captureStates(browser: Browser, pageUrl: string): Promise<void> {
   const launches = (await listMatchingStates(browser, pageUrl)).flatMap(listLaunches);
-  const results = await mapConcurrently(launches, availableParallelism(), (launch) =>
+  const results = await mapConcurrently(launches, CONCURRENT_PAGE_COUNT, (launch) =>
     captureLaunch(browser, pageUrl, launch, OUTPUT_DIRECTORY).catch((error: Error) => {
       console.error(`${launch.stateId} (${launch.language}, ${launch.size}) failed: ${error.message}`);
       process.exitCode = 1;

@@ -29,7 +29,7 @@ iframe {
   width: 390px;
   height: clamp(640px, 100vh - 44px, 780px);
   border: 10px solid #000;
-  border-radius: 28px;
+  border-radius: 18px;
   background: #000;
 }
 
@@ -79,6 +79,7 @@ label {
 }
 
 label.checkbox {
+  min-height: 24px;
   display: flex;
   align-items: center;
   gap: 4px;

@@ -1,7 +1,9 @@
 /// <reference types="vite/client" />
+import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { encodeRoadVideo } from '../../../dev/preview/camera/encodeRoadVideo';
 import { createSimulatedPhone } from '../../../dev/preview/createSimulatedPhone';
+import { App } from '../../../src/App';
 import { AppRoot } from '../../../src/AppRoot';
 import { createServices } from '../../../src/app/createServices';
 import { openStorage } from '../../../src/storage/openStorage';
@@ -44,10 +46,19 @@ page.showState = async (id, language, orientation) => {
   };
   await state.prepare?.(context);
 
-  const services = createServices(devices);
-  createRoot(document.getElementById('root') as HTMLElement).render(<AppRoot services={services} />);
-  await new Promise((resolve) => setTimeout(resolve, MOUNT_DURATION_MS));
-  const { tap, press, type, swipe, scroll } = page;
-  await state.act?.({ ...context, services, storage: services.storage, tap, press, type, swipe, scroll });
+  if (state.act) {
+    const services = createServices(devices);
+    await mountApp(<AppRoot services={services} />);
+    const { tap, press, type, swipe, scroll } = page;
+    await state.act({ ...context, services, storage: services.storage, tap, press, type, swipe, scroll });
+  } else {
+    // Only <App> shows the screen for storage that cannot be opened.
+    await mountApp(<App devices={devices} />);
+  }
   await document.fonts.ready;
 };
+
+async function mountApp(element: ReactElement): Promise<void> {
+  createRoot(document.getElementById('root') as HTMLElement).render(element);
+  await new Promise((resolve) => setTimeout(resolve, MOUNT_DURATION_MS));
+}
