@@ -1,4 +1,5 @@
 import { ArticleScreen } from '../screens/advice/ArticleScreen';
+import { ClipPlayerScreen } from '../screens/clip/ClipPlayerScreen';
 import { DiagnosticsScreen } from '../screens/diagnostics/DiagnosticsScreen';
 import { DriveScreen } from '../screens/drive/DriveScreen';
 import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
@@ -10,6 +11,8 @@ import { SafetyNoticeScreen } from '../screens/menu/SafetyNoticeScreen';
 import { StorageScreen } from '../screens/menu/storage/StorageScreen';
 import { MountCheckScreen } from '../screens/mountCheck/MountCheckScreen';
 import { PermissionHelpScreen } from '../screens/onboarding/PermissionHelpScreen';
+import { TripDetailScreen } from '../screens/trips/TripDetailScreen';
+import { TripSummaryScreen } from '../screens/trips/TripSummaryScreen';
 import type { Route } from './Route';
 import type { RouteDefinition, RouteDefinitions } from './RouteDefinition';
 
@@ -31,8 +34,12 @@ const ROUTE_DEFINITIONS: RouteDefinitions = {
     isUsableWhileMoving: true,
   },
   article: { render: ({ articleId }) => <ArticleScreen articleId={articleId} /> },
+  tripSummary: { render: ({ tripId }) => <TripSummaryScreen tripId={tripId} />, orientation: 'any' },
+  tripDetail: { render: ({ tripId }) => <TripDetailScreen tripId={tripId} /> },
+  clipPlayer: { render: ({ clipId }) => <ClipPlayerScreen clipId={clipId} />, isDark: true },
   permissionHelp: { render: ({ problem }) => <PermissionHelpScreen problem={problem} /> },
-  insurerPhone: { render: () => <InsurerPhoneScreen /> },
+  // In landscape the keyboard would leave no room for the field.
+  insurerPhone: { render: () => <InsurerPhoneScreen />, orientation: 'portrait' },
   insurerPicker: { render: () => <InsurerPickerScreen /> },
   storage: { render: () => <StorageScreen /> },
   safetyNotice: { render: () => <SafetyNoticeScreen /> },

@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles } from '../../theme/createStyles';
+import { RADIUS, SIZE } from '../../theme/metrics';
+import { type MapSheetLayout, SHEET_OVERLAP_DP } from './useMapSheetLayout';
+
+interface MapSheetProps {
+  layout: MapSheetLayout;
+  map: ReactNode;
+  /** Lies over the top of the map. */
+  header?: ReactNode;
+  /** The sheet's content, which scrolls by itself. */
+  children: ReactNode;
+}
+
+/** The map stays in view while the sheet scrolls, so that a selected row always shows its pin. */
+export function MapSheet({ layout, map, header, children }: MapSheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isLandscape, mapSize, mapInsets } = layout;
+  return (
+    <View style={[styles.screen, isLandscape && styles.landscapeScreen]}>
+      <View style={[styles.map, mapSize]}>
+        {map}
+        <View style={[styles.header, { top: insets.top, left: mapInsets.left, right: mapInsets.right }]}>
+          {header}
+        </View>
+      </View>
+      <View
+        style={[
+          styles.sheet,
+          isLandscape
+            ? [styles.sideSheet, { paddingTop: insets.top, paddingRight: insets.right }]
+            : styles.bottomSheet,
+        ]}
+      >
+        <View style={styles.column}>{children}</View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.mapLand },
+  landscapeScreen: { flexDirection: 'row' },
+  map: { overflow: 'hidden' },
+  header: { position: 'absolute', pointerEvents: 'box-none' },
+  sheet: { flex: 1, overflow: 'hidden', borderTopLeftRadius: RADIUS.large, backgroundColor: colors.surface },
+  bottomSheet: { marginTop: -SHEET_OVERLAP_DP, borderTopRightRadius: RADIUS.large },
+  sideSheet: { marginLeft: -SHEET_OVERLAP_DP, borderBottomLeftRadius: RADIUS.large },
+  column: { flex: 1, width: '100%', maxWidth: SIZE.maxContentWidth, alignSelf: 'center' },
+}));

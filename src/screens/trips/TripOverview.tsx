@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../app/ServicesContext';
+import { Text } from '../../components/Text';
+import { formatDate, formatLongDay } from '../../i18n/dateFormatters';
+import { tripMessages } from '../../i18n/messages/tripMessages';
+import { formatDuration, formatKilometres } from '../../i18n/quantityFormatters';
+import { useLanguage } from '../../i18n/useLanguage';
+import { useMessages } from '../../i18n/useMessages';
+import { SPACING } from '../../theme/metrics';
+import { SpeedChart } from './chart/SpeedChart';
+import { DiagnosisView } from './diagnosis/DiagnosisView';
+import { ScoreButton } from './diagnosis/ScoreButton';
+import { formatTimeRange } from './formatTimeRange';
+import type { MarkSelection } from './marks/TripMark';
+import type { Trip } from './readTrip';
+import { TripNotices } from './TripNotices';
+
+interface TripOverviewProps extends MarkSelection {
+  trip: Trip;
+  widthDp: number;
+}
+
+/** What Trip detail shows above its list. */
+export function TripOverview({ trip, widthDp, ...selection }: TripOverviewProps): ReactElement {
+  const { clock } = useServices().devices;
+  const language = useLanguage();
+  const messages = useMessages(tripMessages);
+  const { record, diagnosis, timeRange } = trip;
+  const figures = [
+    timeRange && formatTimeRange(timeRange),
+    record && `${formatKilometres(record.distanceM)} km`,
+    record && formatDuration(record.durationS, language),
+  ];
+
+  function formatTitle(epochMs: number): string {
+    const isThisYear = new Date(epochMs).getFullYear() === new Date(clock.getEpochMs()).getFullYear();
+    return isThisYear ? formatLongDay(epochMs, language) : formatDate(epochMs, language);
+  }
+
+  return (
+    <View style={styles.overview}>
+      <View style={styles.heading}>
+        <View style={styles.titles}>
+          <Text variant="title2" role="heading">
+            {timeRange ? formatTitle(timeRange.startEpochMs) : messages.damagedTitle}
+          </Text>
+          <Text variant="callout" color="textSecondary">
+            {figures.filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        {diagnosis && <ScoreButton trip={trip} score={diagnosis.total} />}
+      </View>
+      <TripNotices trip={trip} />
+      {!diagnosis && record && <DiagnosisView trip={trip} />}
+      {timeRange && <SpeedChart trip={trip} timeRange={timeRange} widthDp={widthDp} {...selection} />}
+      <Text variant="headline" role="heading">
+        {messages.eventsAndClips}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: SPACING.lg, padding: SPACING.screenMargin, paddingBottom: SPACING.xs },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titles: { flex: 1, gap: 2 },
+});
