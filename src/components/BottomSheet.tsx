@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { Animated, Modal, PanResponder, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useWindowInsets } from '../navigation/WindowInsetsContext';
 import { commonMessages } from '../i18n/messages/commonMessages';
 import { useMessages } from '../i18n/useMessages';
 import { useIsScreenActive } from '../navigation/ScreenContext';
+import { useWindowInsets } from '../navigation/WindowInsetsContext';
 import { createStyles } from '../theme/createStyles';
 import { RADIUS, SIZE, SPACING } from '../theme/metrics';
 import { createTiming, DURATION_MS } from '../theme/motion';

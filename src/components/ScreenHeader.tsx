@@ -9,6 +9,9 @@ import { SIZE, SPACING } from '../theme/metrics';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+/** The header does not scroll, so it must leave room for the content and the keyboard. */
+const MAX_TITLE_SCALE = 1.3;
+
 interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
@@ -32,12 +35,23 @@ export function ScreenHeader({
       <IconButton icon={ChevronLeft} label={messages.back} onPress={goBack} background={buttonBackground} />
       <View style={styles.titles}>
         {title !== undefined && (
-          <Text variant="headline" role="heading" align="center" numberOfLines={2}>
+          <Text
+            variant="headline"
+            role="heading"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          >
             {title}
           </Text>
         )}
         {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary" align="center">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          >
             {subtitle}
           </Text>
         )}

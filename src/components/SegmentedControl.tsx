@@ -64,7 +64,8 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.segment,
     backgroundColor: colors.fill,
   },
-  touchArea: { flex: 1, minHeight: SIZE.touchTarget, paddingVertical: TRACK_INSET_DP + 2 },
+  // Widths follow the labels, so that a long one is not broken at a large text size.
+  touchArea: { flexGrow: 1, flexShrink: 1, minHeight: SIZE.touchTarget, paddingVertical: TRACK_INSET_DP + 2 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -4,7 +4,6 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { TabView } from 'react-native-tab-view';
 import { useStore } from 'zustand';
 import { useServices } from '../app/ServicesContext';
-import type { TabName } from './Route';
 import { ScreenActiveContext, useIsScreenActive } from './ScreenContext';
 import { TabBar } from './TabBar';
 import { TAB_DEFINITIONS, type TabDefinition } from './tabDefinitions';

@@ -34,7 +34,6 @@ export const homeMessages = defineMessages(
         count === 1 ? '1 clip was recovered.' : `${count} clips were recovered.`,
       clipsLost: (count: number) =>
         count === 1 ? '1 clip could not be recovered.' : `${count} clips could not be recovered.`,
-      sentenceSeparator: ' ',
       action: 'View trip',
       failedTitle: 'Last drive not saved yet',
       failedMessage: 'Nothing was deleted. Free some storage, then close and reopen the app.',
@@ -72,7 +71,6 @@ export const homeMessages = defineMessages(
           : `運転中にアプリが終了したため、${count}件の記録を途中まで保存しました。`,
       clipsKept: (count) => `映像${count}件を復元しました。`,
       clipsLost: (count) => `映像${count}件は復元できませんでした。`,
-      sentenceSeparator: '',
       action: '記録を見る',
       failedTitle: '前回の運転が未保存です',
       failedMessage: 'データは削除されていません。空き容量を確保し、アプリを開き直してください。',

@@ -24,14 +24,14 @@ function RegionName({ region }: { region: Region }): ReactElement {
   return (
     <View style={styles.region}>
       <Icon icon={MapPin} color="accent" size={20} />
-      <Text variant="headline" style={styles.regionText}>
-        {region.name[language]}
+      <View style={styles.regionNames}>
+        <Text variant="headline">{region.name[language]}</Text>
         {language === 'en' && (
           <Text color="textSecondary" accessibilityLanguage="ja">
-            {` ${region.name.ja}`}
+            {region.name.ja}
           </Text>
         )}
-      </Text>
+      </View>
     </View>
   );
 }
@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   dateHeading: { paddingTop: SPACING.sm },
   topLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.md },
   region: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 6 },
-  regionText: { flexShrink: 1 },
+  regionNames: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', columnGap: 6 },
 });

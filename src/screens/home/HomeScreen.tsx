@@ -22,6 +22,7 @@ export function HomeScreen(): ReactElement {
   return (
     <>
       <Screen contentStyle={styles.content}>
+        <RecoveryNotice />
         <View style={[styles.top, isSideBySide && styles.sideBySide]}>
           <View style={isSideBySide && styles.column}>
             <HomeHeading widthDp={columnWidthDp} />
@@ -30,7 +31,6 @@ export function HomeScreen(): ReactElement {
             <StartDriveButton />
           </View>
         </View>
-        <RecoveryNotice />
         <CameraNotice />
         <InsurerPrompt />
         <RecentTrips />

@@ -46,7 +46,7 @@ export function RecoveryNotice(): ReactElement | null {
       icon={RotateCcwClock}
       tone="caution"
       title={messages.title}
-      message={sentences.filter(Boolean).join(messages.sentenceSeparator)}
+      message={sentences.filter(Boolean).join('\n')}
       action={tripId ? { label: messages.action, onPress: () => openTrip(tripId) } : undefined}
       onDismiss={() => recovery.dismiss()}
     />

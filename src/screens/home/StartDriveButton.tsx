@@ -14,8 +14,8 @@ import { commonMessages } from '../../i18n/messages/commonMessages';
 import { homeMessages } from '../../i18n/messages/homeMessages';
 import { useMessages } from '../../i18n/useMessages';
 import { createStyles } from '../../theme/createStyles';
-import { palette } from '../../theme/palette';
 import { RADIUS, SPACING } from '../../theme/metrics';
+import { palette } from '../../theme/palette';
 import { useTheme } from '../../theme/useTheme';
 
 /** On a shorter screen the button shrinks, so that it fits under a three-line slogan. */

@@ -1,6 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { InlineError } from '../../components/InlineError';
@@ -28,6 +28,8 @@ export function PermissionRequest({ name, status, onRequest, onSkip }: Permissio
   const styles = useStyles();
   const messages = useMessages(permissionMessages);
   const { title, reason, note } = messages.requests[name];
+  const { width, height } = useWindowDimensions();
+  const isPortrait = height > width;
   const stepIndex = PERMISSION_ORDER.indexOf(name);
   const stepLabel = messages.step(stepIndex + 1, PERMISSION_ORDER.length);
   useAnnouncement(`${stepLabel}, ${title}`);
@@ -50,8 +52,8 @@ export function PermissionRequest({ name, status, onRequest, onSkip }: Permissio
           <View key={stepName} style={[styles.bar, index <= stepIndex && styles.reachedBar]} />
         ))}
       </View>
-      <PermissionIllustration name={name} />
-      <View style={styles.texts}>
+      {isPortrait && <PermissionIllustration name={name} />}
+      <View style={[styles.texts, isPortrait && styles.textsUnderPicture]}>
         <Text variant="caption" weight="600" color="accent">
           {stepLabel}
         </Text>
@@ -74,8 +76,9 @@ const useStyles = createStyles((colors) => ({
   progress: { flexDirection: 'row', gap: 6, paddingVertical: SPACING.xl },
   bar: { flex: 1, height: 4, borderRadius: RADIUS.round, backgroundColor: colors.fill },
   reachedBar: { backgroundColor: colors.accent },
+  texts: { gap: SPACING.xs },
   // The height of the longest step, so that the picture keeps its size from step to step.
-  texts: { minHeight: 220, marginTop: SPACING.xxl, gap: SPACING.xs },
+  textsUnderPicture: { minHeight: 220, marginTop: SPACING.xxl },
   reason: { marginTop: SPACING.xs, lineHeight: 24 },
   note: { flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.md },
   noteText: { flex: 1 },

@@ -1,3 +1,4 @@
+import { KEYS } from '../../../src/storage/storageLayout';
 import { saveTestClip, saveTestTrip } from '../../../src/testing/testRecords';
 import type { ActContext, PrepareContext, ScreenshotState } from '../ScreenshotState';
 
@@ -36,6 +37,8 @@ export const states: ScreenshotState[] = [
   },
   {
     name: 'recovered-trip',
+    position: SHIZUOKA,
+    act: waitForFix,
     prepare({ storage }) {
       saveTestTrip(storage, { id: 'trip', state: 'recording', endedAt: null });
       saveTestClip(storage, { id: 'clip', tripId: 'trip', state: 'saving' });
@@ -46,6 +49,7 @@ export const states: ScreenshotState[] = [
     orientations: ['portrait', 'landscape'],
     act: ({ drive }) => drive.run([{ durationS: 8, speedKmh: 30 }]),
   },
+  { name: 'storage-failure', prepare: ({ devices }) => devices.keyValues.set(KEYS.formatVersion, '99') },
   {
     name: 'screen-failure',
     act: ({ services }) => services.navigation.push({ name: 'licenceText', licenceName: 'missing' }),

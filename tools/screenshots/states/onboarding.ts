@@ -28,7 +28,12 @@ export const states: ScreenshotState[] = [
   { name: 'safety-notice', isFirstLaunch: true },
   { name: 'safety-notice-end', isFirstLaunch: true, act: ({ scroll }) => scroll(2_000) },
   { name: 'ask-location', isFirstLaunch: true, act: (context) => passSteps(context, 0) },
-  { name: 'ask-camera', isFirstLaunch: true, act: (context) => passSteps(context, 1) },
+  {
+    name: 'ask-camera',
+    orientations: ['portrait', 'landscape'],
+    isFirstLaunch: true,
+    act: (context) => passSteps(context, 1),
+  },
   { name: 'ask-motion', isFirstLaunch: true, act: (context) => passSteps(context, 2) },
   {
     name: 'camera-refused',
