@@ -1,4 +1,4 @@
-import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
+import { ALL_FORMATS, BufferSource, Input, Logging, LogLevel } from 'mediabunny';
 import { loadMp4Source, type PacketSource } from '../../dev/recorder/PacketSource';
 import { InputError } from './InputError';
 import { readInputFile } from './readInputFile';
@@ -20,8 +20,10 @@ export interface Video {
 /** Reads `video.mp4` without decoding it. */
 export async function readVideo(filePath: string): Promise<Video> {
   const bytes = readInputFile(filePath, MAX_VIDEO_BYTES);
+  // Its warnings would add lines to the one that reports the fault.
+  Logging.level = LogLevel.Errors;
   const video = await parseVideo(filePath, bytes).catch((error: Error) => {
-    throw new InputError(filePath, `is not a readable MP4 video (${error.message})`);
+    throw new InputError(filePath, `is not a readable MP4 in H.264, HEVC, VP9 or AV1 (${error.message})`);
   });
   if (video.durationMs <= MAX_RECORDING_DURATION_MS) return video;
   throw new InputError(filePath, 'is longer than the limit of 24 h');

@@ -1,6 +1,6 @@
 import { spawn, type ChildProcessByStdio } from 'node:child_process';
 import path from 'node:path';
-import type { Readable } from 'node:stream';
+import { PassThrough, type Readable } from 'node:stream';
 import type { RgbFrame } from '../../dev/detector/sampleCropWindow';
 import { InputError } from '../recording/InputError';
 import type { Video } from '../recording/readVideo';
@@ -30,7 +30,8 @@ export class VideoDecoder {
       ['-queue_size', String(DECODE_AHEAD_FRAME_COUNT), 'pipe:1'],
     ];
     this.process = spawn('ffmpeg', args.flat(), { stdio: ['ignore', 'pipe', 'pipe'] });
-    this.chunks = this.process.stdout[Symbol.asyncIterator]();
+    // Piped at once: Node discards the output of a process that exits before anything reads it.
+    this.chunks = this.process.stdout.pipe(new PassThrough())[Symbol.asyncIterator]();
     this.ending = new Promise((resolve) => {
       let firstMessage: string | undefined;
       this.process.stderr.on('data', (text: Buffer) => (firstMessage ??= String(text).split('\n')[0]));
