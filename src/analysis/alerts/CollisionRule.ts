@@ -22,8 +22,8 @@ const SUFFICIENT_BRAKING_RATIO = 0.6;
 const MIN_CLOSING_SPEED_MPS = 2.5;
 /** The closing speed must exceed its own uncertainty this many times. */
 const MIN_CLOSING_SIGMAS = 3;
-/** Cars this far off centre still overlap by a third; further out, drivers are steering past. */
-const MAX_OFFSET_M = 1.1;
+/** Our speed reads low by up to this while we accelerate, as GPS lags. */
+const SPEED_LAG_MPS = 1.5;
 /** The threat must last beyond one frame, and the alert outlasts a missed one. */
 const ONSET_DELAY_S = 0.05;
 const RELEASE_DELAY_S = 0.4;
@@ -32,7 +32,8 @@ function describeApproach(lead: TrackedVehicle, ego: EgoState): Approach {
   const isLeadBraking = -lead.accelerationMps2 >= MIN_BRAKING_MPS2;
   return {
     gapM: lead.distanceM - CAMERA_TO_BUMPER_M,
-    closingSpeedMps: lead.closingSpeedMps,
+    // A lead does not come towards us; a higher closing speed is an error in its size.
+    closingSpeedMps: Math.min(lead.closingSpeedMps, (ego.speedMps ?? Infinity) + SPEED_LAG_MPS),
     leadSpeedMps: ego.speedMps === null ? Infinity : Math.max(0, ego.speedMps - lead.closingSpeedMps),
     leadDecelerationMps2: isLeadBraking ? -lead.accelerationMps2 : 0,
   };
@@ -60,7 +61,7 @@ function isThreat(lead: TrackedVehicle | null, ego: EgoState): boolean {
     advanceApproach(approach, maxTimeS).gapM <= 0 &&
     getRequiredDecelerationMps2(advanceApproach(approach, REACTION_TIME_S)) >= HARD_BRAKING_MPS2 &&
     !isStoppingShort(lead, ego, approach) &&
-    isOnCourse(lead, MAX_OFFSET_M, approach.gapM / closingSpeedMps)
+    isOnCourse(lead, ego, approach.gapM / closingSpeedMps)
   );
 }
 

@@ -1,13 +1,9 @@
-import type { FollowSensitivity } from '../../storage/settingsSchema';
 import type { EgoState } from '../motion/EgoState';
 import { KMH_PER_MPS } from '../units';
 import type { TrackedVehicle } from '../vision/tracking/TrackedVehicle';
 import { Debouncer } from './Debouncer';
 import { isOnCourse } from './isOnCourse';
 
-export const TIME_GAPS_S: Record<FollowSensitivity, number> = { low: 0.7, mid: 1, high: 1.5 };
-/** The diagnosis counts close following at this gap, whatever the sensitivity. */
-export const SCORED_TIME_GAP_S = 1;
 const MIN_SPEED_MPS = 20 / KMH_PER_MPS;
 
 /** Longer than one stray box, and short enough to warn within 0.7 s of a cut-in. */
@@ -15,8 +11,7 @@ const ONSET_DELAY_S = 0.15;
 /** A spell ends when the gap has been this much larger for this long, so that noise does not split it. */
 const RELEASE_GAP_RATIO = 1.1;
 const RELEASE_DELAY_S = 0.6;
-/** A vehicle further off our path than this, now or soon, is being passed or is leaving the lane. */
-const MAX_OFFSET_M = 1.4;
+/** A vehicle that is off our path this soon is being passed, or is leaving the lane. */
 const COURSE_LOOKAHEAD_S = 0.5;
 
 /** Null when the speed is unknown or not above 20 km/h. */
@@ -39,6 +34,6 @@ export class FollowingRule {
     if (!lead?.isReliable) return false;
     const timeGapS = getTimeGapS(lead, ego) ?? Infinity;
     if (this.spell.isActive) return timeGapS < RELEASE_GAP_RATIO * this.minTimeGapS;
-    return timeGapS < this.minTimeGapS && isOnCourse(lead, MAX_OFFSET_M, COURSE_LOOKAHEAD_S);
+    return timeGapS < this.minTimeGapS && isOnCourse(lead, ego, COURSE_LOOKAHEAD_S);
   }
 }

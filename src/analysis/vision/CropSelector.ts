@@ -1,5 +1,5 @@
 import type { CameraGeometry } from '../../devices/Camera';
-import type { Box, CropWindow } from '../../devices/Detection';
+import type { CropWindow } from '../../devices/Detection';
 import type { EgoState } from '../motion/EgoState';
 import { convertAngleToX, convertAngleToY, type Mount } from './calibration/Mount';
 import { MODEL_INPUT_HEIGHT_PX, MODEL_INPUT_WIDTH_PX } from './detector/modelShape';
@@ -7,6 +7,8 @@ import { getScaledSizes, type ScaledSize } from './getScaledSizes';
 import { clamp } from '../statistics';
 import { isStopped } from './isStopped';
 import type { PathPredictor } from './PathPredictor';
+import { isUrgent } from './selectInterval';
+import type { Track } from './tracking/Track';
 
 /** Indices into `getScaledSizes`. */
 const FAR_ZOOM = 0;
@@ -19,11 +21,11 @@ const FAR_ZOOM_SPEED_MPS = 13;
 const SEARCH_DISTANCE_M = 30;
 
 /** A box this large has room to grow and a steady size; a narrower view would only hide its neighbours. */
-const MAX_BOX_SIZE_PX = 80;
+const MAX_BOX_SIZE_PX = 96;
 /** Zooming in waits for this margin, so that the zoom does not alternate. */
 const ZOOM_IN_MARGIN = 1.15;
-/** With a vehicle in view, one frame in this many is a wide one, for vehicles cutting in close. */
-const WIDE_FRAME_PERIOD = 6;
+/** While the lead is no threat, one frame in this many is a wide one, for vehicles cutting in close. */
+const WIDE_FRAME_PERIOD = 4;
 /** Vehicles extend further below the horizon than above it. */
 const HORIZON_POSITION = 0.42;
 /** The window moves in steps: a box jitters less when the picture under it stays still. */
@@ -43,8 +45,9 @@ export class CropSelector {
     this.scaledSizes = getScaledSizes(geometry);
   }
 
-  /** Keeps `box` in view. */
-  followVehicle(box: Box, frameIndex: number): CropWindow {
+  /** Keeps the vehicle in view. */
+  followVehicle(vehicle: Track, ego: EgoState, frameIndex: number): CropWindow {
+    const box = vehicle.getPredictedBox();
     const fittingZoom = this.scaledSizes.findIndex(({ scaledWidthPx, scaledHeightPx }, zoom) => {
       const sizePx = Math.max(
         (box.right - box.left) * scaledWidthPx,
@@ -53,7 +56,7 @@ export class CropSelector {
       return sizePx * (zoom < this.vehicleZoom ? ZOOM_IN_MARGIN : 1) <= MAX_BOX_SIZE_PX;
     });
     this.vehicleZoom = fittingZoom === -1 ? this.scaledSizes.length - 1 : fittingZoom;
-    const isWideFrame = frameIndex % WIDE_FRAME_PERIOD === 0;
+    const isWideFrame = frameIndex % WIDE_FRAME_PERIOD === 0 && !isUrgent(vehicle, ego);
     const size = this.getSize(isWideFrame ? Math.max(this.vehicleZoom, NEAR_ZOOM) : this.vehicleZoom);
     return this.createCrop(size, (box.left + box.right) / 2, (box.top + box.bottom) / 2);
   }

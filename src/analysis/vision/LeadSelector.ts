@@ -1,4 +1,5 @@
 import type { EgoState } from '../motion/EgoState';
+import { isWidthCut } from './tracking/Sighting';
 import type { Track } from './tracking/Track';
 
 /** Two cars overlap when their centres are under 1.7 m apart; the next lane's centre is 3 m away or more. */
@@ -12,6 +13,8 @@ const CUT_IN_LOOKAHEAD_S = 0.3;
 const MAX_DISTANCE_M = 100;
 /** A box below this average is more often a false one than a vehicle. */
 const MIN_CONFIDENCE = 0.35;
+/** A weaker box neither displaces the lead nor draws the crop away from it. */
+const MIN_RIVAL_CONFIDENCE = 0.45;
 /** A lead does not reverse at this speed. The margin grows with our speed, as a size error's effect does. */
 const ONCOMING_SPEED_MPS = 3;
 const ONCOMING_SPEED_RATIO = 1.25;
@@ -33,6 +36,11 @@ function isEnteringPath({ offsetM, offsetRateMps }: Track): boolean {
   );
 }
 
+/** Where a vehicle stands is only known once both of its sides are in view. */
+function canBecomeLead(track: Track): boolean {
+  return track.isConfirmed && track.confidence >= MIN_CONFIDENCE && !isWidthCut(track.sighting);
+}
+
 /** Picks the nearest vehicle on our predicted path, and keeps it until it has clearly left. */
 export class LeadSelector {
   lead: Track | null = null;
@@ -43,11 +51,12 @@ export class LeadSelector {
     const inPath = tracks
       .filter((track) => this.isInPath(track) && !isOncoming(track, ego))
       .sort((a, b) => a.distanceM - b.distanceM);
-    this.candidate = inPath[0] ?? null;
-    this.lead =
-      inPath.find(
-        (track) => track === this.lead || (track.isConfirmed && track.confidence >= MIN_CONFIDENCE),
-      ) ?? null;
+    const hasLead = this.lead !== null && inPath.includes(this.lead);
+    const contenders = inPath.filter(
+      (track) => !hasLead || track === this.lead || track.confidence >= MIN_RIVAL_CONFIDENCE,
+    );
+    this.candidate = contenders[0] ?? null;
+    this.lead = contenders.find((track) => track === this.lead || canBecomeLead(track)) ?? null;
   }
 
   private isInPath(track: Track): boolean {

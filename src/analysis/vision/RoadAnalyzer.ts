@@ -3,7 +3,8 @@ import type { DetectionFrame, DetectionRequest } from '../../devices/Detection';
 import type { Calibration, FollowSensitivity } from '../../storage/settingsSchema';
 import { CollisionRule } from '../alerts/CollisionRule';
 import { DepartureRule } from '../alerts/DepartureRule';
-import { FollowingRule, getTimeGapS, SCORED_TIME_GAP_S, TIME_GAPS_S } from '../alerts/FollowingRule';
+import { FollowingRule, getTimeGapS } from '../alerts/FollowingRule';
+import { SCORED_GAP_S, WARNING_GAPS_S } from '../alerts/warningGaps';
 import type { EgoState } from '../motion/EgoState';
 import { MountCalibrator } from './calibration/MountCalibrator';
 import { CropSelector } from './CropSelector';
@@ -35,7 +36,7 @@ export class RoadAnalyzer {
   private readonly leadSelector = new LeadSelector();
   private readonly visibilityMonitor = new VisibilityMonitor();
   private readonly followingRule: FollowingRule;
-  private readonly scoredFollowingRule = new FollowingRule(SCORED_TIME_GAP_S);
+  private readonly scoredFollowingRule = new FollowingRule(SCORED_GAP_S);
   private readonly collisionRule = new CollisionRule();
   private readonly departureRule = new DepartureRule();
   private lastObservation: RoadObservation | null = null;
@@ -45,7 +46,7 @@ export class RoadAnalyzer {
     this.geometry = geometry;
     this.calibrator = new MountCalibrator(geometry, calibration);
     this.cropSelector = new CropSelector(geometry);
-    this.followingRule = new FollowingRule(TIME_GAPS_S[sensitivity]);
+    this.followingRule = new FollowingRule(WARNING_GAPS_S[sensitivity]);
   }
 
   /** A repeated or late frame changes nothing, and gives the previous observation again. */
@@ -80,7 +81,7 @@ export class RoadAnalyzer {
     this.calibrator.addEgoState(ego);
     const { candidate } = this.leadSelector;
     const crop = candidate
-      ? this.cropSelector.followVehicle(candidate.getPredictedBox(), this.frameCount)
+      ? this.cropSelector.followVehicle(candidate, ego, this.frameCount)
       : this.cropSelector.searchPath(this.calibrator.mount, this.path, ego, this.frameCount);
     return { crop, intervalMs: selectInterval(candidate, ego, isWarm) };
   }
@@ -103,7 +104,7 @@ export class RoadAnalyzer {
       );
       tracker.predict(elapsedS, ego);
       tracker.update(sightings, frame.analysedArea, path);
-      calibrator.addTracks(tracker.tracks, ego, elapsedS);
+      calibrator.addTracks(tracker.tracks, this.leadSelector.lead, ego, elapsedS);
     }
     this.leadSelector.update(tracker.tracks, ego);
   }

@@ -16,7 +16,8 @@ const URGENT_TIME_TO_COLLISION_S = 6;
 /** The 2 s gap in town traffic; stands in when there is no speed. */
 const URGENT_DISTANCE_M = 20;
 
-function isUrgent({ distanceM, closingSpeedMps }: Track, ego: EgoState): boolean {
+/** True when the vehicle is near enough, or closing fast enough, to need every frame. */
+export function isUrgent({ distanceM, closingSpeedMps }: Track, ego: EgoState): boolean {
   const urgentDistanceM = ego.speedMps === null ? URGENT_DISTANCE_M : URGENT_TIME_GAP_S * ego.speedMps;
   return distanceM < Math.max(urgentDistanceM, URGENT_TIME_TO_COLLISION_S * closingSpeedMps);
 }

@@ -16,10 +16,14 @@ const HILL_LENGTH_M = 100;
 const HORIZON_VARIANCE_PER_M = (0.1 * RADIANS_PER_DEGREE) ** 2 / 1000;
 const LOG_CAMERA_HEIGHT_VARIANCE_PER_M = 0.01 ** 2 / 1000;
 /** The suspension pitches by about this much, and a box's lower edge is off by this share of its height. */
-const PITCH_SIGMA_RAD = 0.35 * RADIANS_PER_DEGREE;
+const PITCH_SIGMA_RAD = 0.5 * RADIANS_PER_DEGREE;
 const BOTTOM_EDGE_SIGMA = 0.05;
+/** The road's camber and the phone's roll tilt the ground by about this much. */
+const ROLL_SIGMA_RAD = 2.5 * RADIANS_PER_DEGREE;
+/** The share of a visible side that ends up as an error in the distance. */
+const SIDE_SIGMA = 0.3;
 /** Those errors persist, so a vehicle is measured again only after this much travel. */
-const SAMPLE_SPACING_M = 10;
+const SAMPLE_SPACING_M = 15;
 
 /** Beyond these, a vehicle may stand on another surface, and too little of its rear face shows. */
 const MAX_DISTANCE_M = 60;
@@ -118,7 +122,12 @@ export class GroundPlaneEstimator {
       [stateIndex, -flatRoadSlope * track.size.sigma],
     ];
     const innovation = bottom - expectedSlope;
-    const sigma = Math.hypot(PITCH_SIGMA_RAD, BOTTOM_EDGE_SIGMA * (bottom - top));
+    const sigma = Math.hypot(
+      PITCH_SIGMA_RAD,
+      BOTTOM_EDGE_SIGMA * (bottom - top),
+      ROLL_SIGMA_RAD * track.face.bearing,
+      SIDE_SIGMA * track.face.sideRatio * flatRoadSlope,
+    );
     if (!this.filter.update(jacobian, innovation, sigma, OUTLIER_SIGMAS)) {
       this.filter.addVariance(HORIZON, (OUTLIER_LOOSENING * innovation) ** 2);
     }
@@ -127,11 +136,8 @@ export class GroundPlaneEstimator {
 
 function isMeasurable(track: Track): boolean {
   return (
-    track.unseenS === 0 &&
-    track.isReliable &&
+    track.isInFullView &&
     !track.sighting.isBottomCut &&
-    !track.sighting.isLeftCut &&
-    !track.sighting.isRightCut &&
     track.face.sideRatio < MAX_SIDE_RATIO &&
     track.distanceM < MAX_DISTANCE_M &&
     Math.abs(track.offsetM) < MAX_OFFSET_M

@@ -1,32 +1,36 @@
 import type { EgoState } from '../../motion/EgoState';
 import { RADIANS_PER_DEGREE } from '../../units';
-import { type Jacobian, KalmanFilter } from '../KalmanFilter';
-import { clamp } from '../../statistics';
 import type { Track } from '../tracking/Track';
+import { AngleHistogram } from './AngleHistogram';
 
-const HEADING = 0;
-const HEADING_JACOBIAN: Jacobian = [[HEADING, 1]];
-const MAX_HEADING_RAD = 35 * RADIANS_PER_DEGREE;
-/** A mount creeps by about 0.3° in a kilometre at most. */
-const HEADING_VARIANCE_PER_M = (0.3 * RADIANS_PER_DEGREE) ** 2 / 1000;
-
+/** Votes fade over this much travel, so that a creeping mount is followed. */
+const MEMORY_M = 2000;
+/** Slower than this, we may be manoeuvring, and the vehicles that move may be crossing. */
+const MIN_SPEED_MPS = 4;
+/** Without a yaw rate, bends cannot be left out, and all the votes cast in one are wrong together. */
+const NO_YAW_RATE_WEIGHT = 0.3;
 /** Faster turning than this is a bend, where vehicles do not line up with the direction of travel. */
 const MAX_YAW_RATE_RADPS = 0.03;
 /** Even a straight road wanders by about this much. */
 const ROAD_SIGMA_RAD = 1 * RADIANS_PER_DEGREE;
+/** Votes cast within this much travel share that error, so together they count as one. */
+const VOTE_SPACING_M = 15;
 /** A vehicle that keeps its lane still drifts sideways by this much, and by this much more each second. */
 const DRIFT_SIGMA_M = 0.3;
 const DRIFT_SIGMA_MPS = 0.15;
-/** Its distance must change by this much, and by this share, to give a direction. */
+/** An error in its distance shifts it along the line of sight, by this share of its offset. */
+const OFFSET_SIGMA = 0.2;
+/** Its distance must shrink by this much, and by this share, to give a direction. */
 const MIN_BASELINE_M = 6;
 const MIN_BASELINE_RATIO = 0.25;
-/** A vehicle that stays ahead for this much travel is being followed, about this far off our centre line. */
+/** A lead that stays ahead for this much travel is being followed, about this far off our centre line. */
 const FOLLOWED_TRAVEL_M = 60;
-const FOLLOWED_SIGMA_M = 1;
+const FOLLOWED_SIGMA_M = 0.8;
+/** Further away, an error of 3° in the heading makes the next lane's vehicle the lead. */
+const MAX_FOLLOWED_DISTANCE_M = 40;
 const MAX_DISTANCE_M = 70;
-const OUTLIER_SIGMAS = 2.5;
-/** Each outlier loosens the heading by this share of its size, so that a phone that moved is followed. */
-const OUTLIER_LOOSENING = 0.05;
+/** A flatter box is a vehicle seen from the side, which is not lined up with the road. */
+const MIN_ASPECT_RATIO = 0.7;
 
 /** Where a vehicle was when its current straight stretch began. */
 interface Anchor {
@@ -37,29 +41,32 @@ interface Anchor {
 }
 
 /**
- * Learns which way the car travels in the picture. Vehicles that we pass or that pass us move along lines
+ * Learns which way the car travels in the picture. Vehicles that we pass move along lines
  * that point there, and a vehicle that we follow stays near it.
  */
 export class HeadingEstimator {
-  private readonly filter = new KalmanFilter(1);
-  private anchors = new Map<Track, Anchor>();
+  private readonly histogram = new AngleHistogram();
+  private readonly anchors = new Map<Track, Anchor>();
+  private travelSinceVoteM = 0;
+  private voteWeight = 1;
 
   get headingRad(): number {
-    return clamp(this.filter.getValue(HEADING), -MAX_HEADING_RAD, MAX_HEADING_RAD);
+    return this.histogram.meanRad;
   }
 
   get sigmaRad(): number {
-    return this.filter.getSigma(HEADING);
+    return this.histogram.sigmaRad;
   }
 
   reset(headingRad: number, sigmaRad: number): void {
-    this.filter.reset(HEADING, headingRad, sigmaRad);
+    this.histogram.addVote(headingRad, sigmaRad, 1, 0);
   }
 
   /** The sightings of `tracks` must have been rectified with the current `headingRad`. */
-  update(tracks: Track[], ego: EgoState, elapsedS: number, travelledM: number): void {
-    this.filter.addVariance(HEADING, HEADING_VARIANCE_PER_M * travelledM);
-    if (travelledM === 0 || Math.abs(ego.yawRateRadps ?? 0) > MAX_YAW_RATE_RADPS) {
+  update(tracks: Track[], lead: Track | null, ego: EgoState, elapsedS: number, travelledM: number): void {
+    this.travelSinceVoteM += travelledM;
+    this.voteWeight = ego.yawRateRadps === null ? NO_YAW_RATE_WEIGHT : 1;
+    if (travelledM < MIN_SPEED_MPS * elapsedS || Math.abs(ego.yawRateRadps ?? 0) > MAX_YAW_RATE_RADPS) {
       this.anchors.clear();
       return;
     }
@@ -75,45 +82,37 @@ export class HeadingEstimator {
     for (const track of tracks.filter(isMeasurable)) {
       const bearingRad = rectifiedHeadingRad + Math.atan(track.face.bearing);
       const anchor = this.anchors.get(track);
-      if (!anchor || this.measure(track, bearingRad, anchor)) {
+      if (!anchor || this.voteOnPassing(track, bearingRad, anchor)) {
         const { nominalDistanceM } = track;
         this.anchors.set(track, { bearingRad, nominalDistanceM, elapsedS: 0, travelledM: 0 });
+      } else if (anchor.travelledM >= FOLLOWED_TRAVEL_M) {
+        const isFollowed = track === lead && track.distanceM < MAX_FOLLOWED_DISTANCE_M;
+        if (isFollowed) this.addVote(bearingRad, FOLLOWED_SIGMA_M / track.distanceM);
+        this.anchors.delete(track);
       }
     }
   }
 
-  /** Returns true when the stretch since `anchor` has been used. */
-  private measure(track: Track, bearingRad: number, anchor: Anchor): boolean {
-    const baselineM = track.nominalDistanceM - anchor.nominalDistanceM;
-    const minBaselineM = Math.max(MIN_BASELINE_M, MIN_BASELINE_RATIO * anchor.nominalDistanceM);
-    if (Math.abs(baselineM) >= minBaselineM) {
-      const lateralM =
-        track.nominalDistanceM * Math.tan(bearingRad - this.headingRad) -
-        anchor.nominalDistanceM * Math.tan(anchor.bearingRad - this.headingRad);
-      const driftM = DRIFT_SIGMA_M + DRIFT_SIGMA_MPS * anchor.elapsedS;
-      const innovationRad = Math.atan(lateralM / baselineM);
-      if (!this.apply(innovationRad, driftM / baselineM)) {
-        this.filter.addVariance(HEADING, (OUTLIER_LOOSENING * innovationRad) ** 2);
-      }
-      return true;
-    }
-    if (anchor.travelledM < FOLLOWED_TRAVEL_M) return false;
-    this.apply(bearingRad - this.headingRad, FOLLOWED_SIGMA_M / track.distanceM);
-    anchor.travelledM = 0;
-    return false;
+  /** Returns false while we have not gained enough on the vehicle. Overtakers are left out: many cut in. */
+  private voteOnPassing(track: Track, bearingRad: number, anchor: Anchor): boolean {
+    const baselineM = anchor.nominalDistanceM - track.nominalDistanceM;
+    if (baselineM < Math.max(MIN_BASELINE_M, MIN_BASELINE_RATIO * anchor.nominalDistanceM)) return false;
+    const lateralM =
+      anchor.nominalDistanceM * Math.tan(anchor.bearingRad - this.headingRad) -
+      track.nominalDistanceM * Math.tan(bearingRad - this.headingRad);
+    const driftM = DRIFT_SIGMA_M + DRIFT_SIGMA_MPS * anchor.elapsedS + OFFSET_SIGMA * Math.abs(track.offsetM);
+    this.addVote(this.headingRad + Math.atan(lateralM / baselineM), driftM / baselineM);
+    return true;
   }
 
-  private apply(innovationRad: number, sigmaRad: number): boolean {
-    return this.filter.update(
-      HEADING_JACOBIAN,
-      innovationRad,
-      Math.hypot(sigmaRad, ROAD_SIGMA_RAD),
-      OUTLIER_SIGMAS,
-    );
+  private addVote(headingRad: number, sigmaRad: number): void {
+    const weight = this.voteWeight * Math.min(1, this.travelSinceVoteM / VOTE_SPACING_M);
+    const retention = Math.exp(-this.travelSinceVoteM / MEMORY_M);
+    this.histogram.addVote(headingRad, Math.hypot(sigmaRad, ROAD_SIGMA_RAD), weight, retention);
+    this.travelSinceVoteM = 0;
   }
 }
 
 function isMeasurable(track: Track): boolean {
-  const isWhole = !track.sighting.isLeftCut && !track.sighting.isRightCut;
-  return track.unseenS === 0 && track.isReliable && isWhole && track.distanceM < MAX_DISTANCE_M;
+  return track.isInFullView && track.size.aspectRatio > MIN_ASPECT_RATIO && track.distanceM < MAX_DISTANCE_M;
 }

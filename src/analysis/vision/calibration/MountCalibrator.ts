@@ -18,10 +18,14 @@ const KNOWN_CAMERA_HEIGHT_SIGMA = 0.03;
 /** How far each source of an angle can be off. A learnt one was stored before the phone was mounted again. */
 const LEARNT_SIGMA_RAD = 0.4 * RADIANS_PER_DEGREE;
 const MOUNT_CHECK_SIGMA_RAD = 1 * RADIANS_PER_DEGREE;
-const GRAVITY_SIGMA_RAD = 2 * RADIANS_PER_DEGREE;
+const GRAVITY_SIGMA_RAD = 3 * RADIANS_PER_DEGREE;
 const UNKNOWN_SIGMA_RAD = 4 * RADIANS_PER_DEGREE;
-/** Few roads are steeper, so a stored horizon this far from gravity's belongs to another mounting. */
-const MAX_GRAVITY_DISAGREEMENT_RAD = 5 * RADIANS_PER_DEGREE;
+/**
+ * A stored horizon this far from gravity's belongs to another mounting. Few roads are steeper than the
+ * first; the second adds brisk acceleration, which an accelerometer cannot tell from tilt.
+ */
+const MAX_STOPPED_TILT_RAD = 5 * RADIANS_PER_DEGREE;
+const MAX_MOVING_TILT_RAD = 15 * RADIANS_PER_DEGREE;
 /** The heading is stored only once it is known to this. */
 const STORED_HEADING_SIGMA_RAD = 1 * RADIANS_PER_DEGREE;
 
@@ -79,18 +83,19 @@ export class MountCalibrator {
     } else if (!this.hasUsedGravity && ego.upDirection && Number.isFinite(ego.upDirection.z)) {
       this.hasUsedGravity = true;
       // The camera looks along -Z, and the horizon falls in the picture as the camera tilts up.
-      this.addGravityHorizon(Math.asin(clamp(-ego.upDirection.z, -1, 1)));
+      const horizonRad = Math.asin(clamp(-ego.upDirection.z, -1, 1));
+      this.addGravityHorizon(horizonRad, isStopped(ego) ? MAX_STOPPED_TILT_RAD : MAX_MOVING_TILT_RAD);
     }
   }
 
-  addTracks(tracks: Track[], ego: EgoState, elapsedS: number): void {
+  addTracks(tracks: Track[], lead: Track | null, ego: EgoState, elapsedS: number): void {
     const travelledM = isStopped(ego) ? 0 : (ego.speedMps ?? ASSUMED_SPEED_MPS) * elapsedS;
     this.groundPlane.update(tracks, travelledM);
-    this.heading.update(tracks, ego, elapsedS, travelledM);
+    this.heading.update(tracks, lead, ego, elapsedS, travelledM);
   }
 
-  private addGravityHorizon(horizonRad: number): void {
-    if (Math.abs(horizonRad - this.groundPlane.horizonRad) > MAX_GRAVITY_DISAGREEMENT_RAD) {
+  private addGravityHorizon(horizonRad: number, maxTiltRad: number): void {
+    if (Math.abs(horizonRad - this.groundPlane.horizonRad) > maxTiltRad) {
       this.forgetOrientation(horizonRad, GRAVITY_SIGMA_RAD);
     } else if (this.horizonSigmaRad > GRAVITY_SIGMA_RAD) {
       this.groundPlane.resetHorizon(horizonRad, GRAVITY_SIGMA_RAD);

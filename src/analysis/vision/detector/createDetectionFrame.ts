@@ -5,13 +5,24 @@ import { getAnalysedArea } from './getAnalysedArea';
 import { measureImage } from './measureImage';
 import { MODEL_INPUT_HEIGHT_PX, MODEL_INPUT_WIDTH_PX } from './modelShape';
 
-function convertToFrameBox(inputBox: Box, crop: CropWindow): Box {
+/**
+ * The model draws small boxes too large and large ones too small. Measured by detecting the same vehicles
+ * at two zoom levels, and against KITTI's labels: true size = gain * (detected size - padding).
+ */
+const WIDTH_BIAS = { paddingPx: 3, gain: 1.07 };
+const HEIGHT_BIAS = { paddingPx: 2, gain: 1.05 };
+
+function convertToFrameBox({ left, top, right, bottom }: Box, crop: CropWindow): Box {
   'worklet';
+  const centreXPx = crop.leftPx + ((left + right) / 2) * MODEL_INPUT_WIDTH_PX;
+  const centreYPx = crop.topPx + ((top + bottom) / 2) * MODEL_INPUT_HEIGHT_PX;
+  const widthPx = WIDTH_BIAS.gain * ((right - left) * MODEL_INPUT_WIDTH_PX - WIDTH_BIAS.paddingPx);
+  const heightPx = HEIGHT_BIAS.gain * ((bottom - top) * MODEL_INPUT_HEIGHT_PX - HEIGHT_BIAS.paddingPx);
   return {
-    left: (crop.leftPx + inputBox.left * MODEL_INPUT_WIDTH_PX) / crop.scaledWidthPx,
-    top: (crop.topPx + inputBox.top * MODEL_INPUT_HEIGHT_PX) / crop.scaledHeightPx,
-    right: (crop.leftPx + inputBox.right * MODEL_INPUT_WIDTH_PX) / crop.scaledWidthPx,
-    bottom: (crop.topPx + inputBox.bottom * MODEL_INPUT_HEIGHT_PX) / crop.scaledHeightPx,
+    left: (centreXPx - widthPx / 2) / crop.scaledWidthPx,
+    top: (centreYPx - heightPx / 2) / crop.scaledHeightPx,
+    right: (centreXPx + widthPx / 2) / crop.scaledWidthPx,
+    bottom: (centreYPx + heightPx / 2) / crop.scaledHeightPx,
   };
 }
 

@@ -1,4 +1,5 @@
 import { type Jacobian, KalmanFilter } from '../KalmanFilter';
+import { JitterEstimator } from './JitterEstimator';
 
 const DISTANCE = 0;
 const RATE = 1;
@@ -15,14 +16,20 @@ const ACCELERATION_DURATION_S = 5;
 const OUTLIER_SIGMAS = 4;
 /** After this many outliers in a row, the box is another vehicle's. */
 const MAX_OUTLIER_COUNT = 3;
+/** The first boxes are taken to be this many times less steady, until their jitter has been measured. */
+const INITIAL_JITTER_FACTOR = 2;
+const INITIAL_UPDATE_COUNT = 3;
 const MIN_DISTANCE_M = 0.5;
 
 /** Distance to one vehicle, its rate of change, and the vehicle's acceleration. */
 export class RangeFilter {
   private readonly filter = new KalmanFilter(3);
+  private readonly jitterEstimator: JitterEstimator;
   private outlierCount = 0;
+  private updateCount = 0;
 
   constructor(distanceM: number, jitter: number) {
+    this.jitterEstimator = new JitterEstimator(distanceM);
     this.restart(distanceM, jitter);
   }
 
@@ -43,6 +50,11 @@ export class RangeFilter {
     return this.filter.getValue(ACCELERATION);
   }
 
+  /** False while the latest distance disagrees with the motion so far. */
+  get isConsistent(): boolean {
+    return this.outlierCount === 0;
+  }
+
   predict(elapsedS: number, egoAccelerationMps2: number): void {
     const { filter } = this;
     filter.decay(ACCELERATION, Math.exp(-elapsedS / ACCELERATION_DURATION_S), ACCELERATION_SIGMA_MPS2);
@@ -53,7 +65,10 @@ export class RangeFilter {
     filter.shift(RATE, -egoAccelerationMps2 * elapsedS);
   }
 
-  update(distanceM: number, jitter: number): void {
+  update(distanceM: number, usualJitter: number, sinceUpdateS: number): void {
+    this.jitterEstimator.addDistance(distanceM, sinceUpdateS);
+    const factor = ++this.updateCount < INITIAL_UPDATE_COUNT ? INITIAL_JITTER_FACTOR : 1;
+    const jitter = factor * Math.max(usualJitter, this.jitterEstimator.jitter);
     const innovationM = distanceM - this.filter.getValue(DISTANCE);
     if (this.filter.update(DISTANCE_JACOBIAN, innovationM, jitter * this.distanceM, OUTLIER_SIGMAS)) {
       this.outlierCount = 0;
@@ -64,7 +79,8 @@ export class RangeFilter {
 
   private restart(distanceM: number, jitter: number): void {
     this.outlierCount = 0;
-    this.filter.reset(DISTANCE, distanceM, jitter * distanceM);
+    this.updateCount = 0;
+    this.filter.reset(DISTANCE, distanceM, INITIAL_JITTER_FACTOR * jitter * distanceM);
     this.filter.reset(RATE, 0, INITIAL_RATE_SIGMA_MPS);
     this.filter.reset(ACCELERATION, 0, INITIAL_ACCELERATION_SIGMA_MPS2);
   }

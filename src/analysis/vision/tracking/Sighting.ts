@@ -3,10 +3,16 @@ import type { Box, Detection, DetectionFrame } from '../../../devices/Detection'
 import { type Mount, rectifyBox } from '../calibration/Mount';
 import { MODEL_INPUT_WIDTH_PX } from '../detector/modelShape';
 
-/** A box that runs out of the picture ends within about this share of the picture from its edge. */
-const EDGE_MARGIN = 0.01;
+/** A box that runs out of the picture ends within this many pixels of the detector's input from its edge. */
+const EDGE_MARGIN_PX = 5;
 /** A car's bonnet hides the road nearer than about this, whether or not its line was set. */
-const BONNET_SHADOW_M = 5.5;
+const BONNET_SHADOW_M = 6.5;
+
+/** Neighbouring boxes overlap by less than this share of a width through their jitter alone. */
+const OCCLUDED_WIDTH_SHARE = 0.12;
+/** A nearer vehicle meets the road lower in the picture, by this share of the hidden one's height or more. */
+const OCCLUDER_BOTTOM_SHARE = 0.1;
+const OCCLUDER_MIN_CONFIDENCE = 0.4;
 
 /** A detection with what is needed to measure it. */
 export interface Sighting extends Detection {
@@ -16,13 +22,32 @@ export interface Sighting extends Detection {
   isRightCut: boolean;
   isTopCut: boolean;
   isBottomCut: boolean;
+  /** True when a nearer vehicle covers one of its sides. */
+  isOccluded: boolean;
   /** The slope that one pixel of the detector's input spans; 0 when the boxes did not come from an image. */
   pixelSlope: number;
+}
+
+export function isWidthCut(sighting: Sighting): boolean {
+  return sighting.isLeftCut || sighting.isRightCut;
 }
 
 function hasArea({ box, confidence }: Detection): boolean {
   const isFinite = Number.isFinite(box.left + box.top + box.right + box.bottom + confidence);
   return isFinite && box.right > box.left && box.bottom > box.top;
+}
+
+function isOccludedBy(box: Box, { box: other, confidence }: Detection): boolean {
+  const overlap = Math.min(box.right, other.right) - Math.max(box.left, other.left);
+  // A box centred inside this one is another box on the same vehicle.
+  const otherCentreX = (other.left + other.right) / 2;
+  return (
+    confidence >= OCCLUDER_MIN_CONFIDENCE &&
+    overlap > OCCLUDED_WIDTH_SHARE * (box.right - box.left) &&
+    (otherCentreX < box.left || otherCentreX > box.right) &&
+    other.top < box.bottom &&
+    other.bottom > box.bottom + OCCLUDER_BOTTOM_SHARE * (box.bottom - box.top)
+  );
 }
 
 export function createSightings(
@@ -32,9 +57,11 @@ export function createSightings(
   bonnetY: number,
 ): Sighting[] {
   const area = frame.analysedArea;
-  const marginX = EDGE_MARGIN * (area.right - area.left);
-  const marginY = EDGE_MARGIN * (area.bottom - area.top);
   const areaSlope = ((area.right - area.left) * geometry.widthPx) / geometry.focalLengthPx;
+  const pixelSlope = frame.image ? areaSlope / MODEL_INPUT_WIDTH_PX : 0;
+  const marginPx = EDGE_MARGIN_PX * Math.max(1, pixelSlope * geometry.focalLengthPx);
+  const marginX = marginPx / geometry.widthPx;
+  const marginY = marginPx / geometry.heightPx;
   return frame.detections
     .filter(hasArea)
     .map(({ box, vehicleClass, confidence }) => {
@@ -50,7 +77,8 @@ export function createSightings(
         isBottomCut:
           box.bottom >= Math.min(area.bottom, bonnetY) - marginY ||
           slopes.bottom >= mount.cameraHeightM / BONNET_SHADOW_M,
-        pixelSlope: frame.image ? areaSlope / MODEL_INPUT_WIDTH_PX : 0,
+        isOccluded: frame.detections.some((other) => isOccludedBy(box, other)),
+        pixelSlope,
       };
     })
     .filter(({ slopes }) => slopes.right > slopes.left && slopes.bottom > slopes.top);

@@ -1,9 +1,9 @@
 import type { Box } from '../../../devices/Detection';
 import type { PathPredictor } from '../PathPredictor';
-import { CAR_ASPECT_RATIO, measureRearFace, type RearFace } from './measureRearFace';
+import { measureRearFace, type RearFace } from './measureRearFace';
 import { OffsetFilter } from './OffsetFilter';
 import { RangeFilter } from './RangeFilter';
-import type { Sighting } from './Sighting';
+import { isWidthCut, type Sighting } from './Sighting';
 import type { TrackedVehicle } from './TrackedVehicle';
 import { VehicleSize } from './VehicleSize';
 
@@ -14,6 +14,8 @@ const RELIABLE_CONFIDENCE = 0.45;
 const CONFIDENCE_SIGHTING_COUNT = 5;
 /** Bridges two missed frames, but no alert rests on an older sighting. */
 const RELIABLE_UNSEEN_S = 0.45;
+/** The detector often misses the covering vehicle in a frame or two. */
+const OCCLUSION_MEMORY_S = 0.4;
 /** The share of the latest movement in the box's velocity, which only guides matching. */
 const BOX_VELOCITY_GAIN = 0.5;
 
@@ -25,6 +27,7 @@ export class Track implements TrackedVehicle {
   confidence: number;
   unseenS = 0;
   private sightingCount = 1;
+  private sinceOcclusionS = Infinity;
   private readonly range: RangeFilter;
   private readonly offset: OffsetFilter;
   private sightedDistanceM: number;
@@ -35,9 +38,9 @@ export class Track implements TrackedVehicle {
     sighting: Sighting,
     path: PathPredictor,
   ) {
-    const roughDistanceM = measureRearFace(sighting, 0, CAR_ASPECT_RATIO).nominalDistanceM;
+    const roughDistanceM = measureRearFace(sighting, 0, null).nominalDistanceM;
     this.sighting = sighting;
-    this.face = measureRearFace(sighting, path.getHeadingRad(roughDistanceM), CAR_ASPECT_RATIO);
+    this.face = measureRearFace(sighting, path.getHeadingRad(roughDistanceM), null);
     this.confidence = sighting.confidence;
     this.size.addSighting(sighting.vehicleClass, this.face.aspectRatio);
     this.range = new RangeFilter(this.face.nominalDistanceM, this.face.jitter);
@@ -78,7 +81,21 @@ export class Track implements TrackedVehicle {
   }
 
   get isReliable(): boolean {
-    return this.isConfirmed && this.confidence >= RELIABLE_CONFIDENCE && this.unseenS <= RELIABLE_UNSEEN_S;
+    return (
+      this.isConfirmed &&
+      this.confidence >= RELIABLE_CONFIDENCE &&
+      this.unseenS <= RELIABLE_UNSEEN_S &&
+      this.range.isConsistent
+    );
+  }
+
+  get isOccluded(): boolean {
+    return this.sinceOcclusionS <= OCCLUSION_MEMORY_S;
+  }
+
+  /** True when the present frame shows its whole width, so that it can calibrate the mount. */
+  get isInFullView(): boolean {
+    return this.unseenS === 0 && this.isReliable && !this.isOccluded && !isWidthCut(this.sighting);
   }
 
   /** The last box, moved and scaled to the present. */
@@ -104,6 +121,7 @@ export class Track implements TrackedVehicle {
       this.offset.predict(elapsedS);
     }
     this.unseenS += elapsedS;
+    this.sinceOcclusionS += elapsedS;
   }
 
   update(sighting: Sighting, path: PathPredictor): void {
@@ -111,20 +129,24 @@ export class Track implements TrackedVehicle {
     const movementX = (sighting.box.left + sighting.box.right - previous.left - previous.right) / 2;
     this.boxVelocityXPerS += BOX_VELOCITY_GAIN * (movementX / this.unseenS - this.boxVelocityXPerS);
     this.sighting = sighting;
-    this.unseenS = 0;
     this.sightingCount++;
+    if (sighting.isOccluded) this.sinceOcclusionS = 0;
     this.confidence +=
       (sighting.confidence - this.confidence) / Math.min(this.sightingCount, CONFIDENCE_SIGHTING_COUNT);
 
-    this.face = measureRearFace(sighting, path.getHeadingRad(this.distanceM), this.size.aspectRatio);
+    const expected = { aspectRatio: this.size.aspectRatio, nominalDistanceM: this.nominalDistanceM };
+    this.face = measureRearFace(sighting, path.getHeadingRad(this.distanceM), expected);
     this.size.addSighting(sighting.vehicleClass, this.face.aspectRatio);
-    this.range.update(this.face.nominalDistanceM, this.face.jitter);
+    this.range.update(this.face.nominalDistanceM, this.face.jitter, this.unseenS);
     this.sightedDistanceM = this.range.distanceM;
     this.offset.update(this.measureOffsetM(path), this.distanceM);
+    this.unseenS = 0;
   }
 
   private measureOffsetM(path: PathPredictor): number {
-    const { distanceM } = this;
-    return this.face.bearing * distanceM - path.getLateralM(distanceM);
+    // The box's own distance, not the filter's, which trails a vehicle that we are passing.
+    return (
+      this.face.bearing * this.face.nominalDistanceM * this.size.scale - path.getLateralM(this.distanceM)
+    );
   }
 }

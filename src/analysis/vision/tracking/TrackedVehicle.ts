@@ -15,4 +15,6 @@ export interface TrackedVehicle {
   readonly offsetRateMps: number;
   /** True when it has been detected often, recently and confidently enough to alert on. */
   readonly isReliable: boolean;
+  /** True when a nearer vehicle has lately covered a part of it. */
+  readonly isOccluded: boolean;
 }

@@ -4,7 +4,7 @@ import { CAR_ASPECT_RATIO } from './measureRearFace';
 
 /** The natural logarithm of each class's size relative to an average car, and its standard deviation. */
 const CLASS_SIZES: Record<VehicleClass, { logScale: number; sigma: number }> = {
-  car: { logScale: 0, sigma: 0.05 },
+  car: { logScale: 0, sigma: 0.035 },
   // From a kei truck or a van (1.5 by 1.8 m) to a lorry (2.5 by 3.7 m).
   truck: { logScale: 0.22, sigma: 0.22 },
   // From a minibus (2.1 by 2.6 m) to a coach (2.5 by 3.5 m).
@@ -14,10 +14,10 @@ const CLASS_SIZES: Record<VehicleClass, { logScale: number; sigma: number }> = {
 };
 /** Saloons and hatchbacks are flatter than this. Taller outlines are kei cars, vans, lorries or riders. */
 const ORDINARY_ASPECT_RATIO = 0.95;
-const SIGMA_PER_ASPECT_RATIO = 0.6;
+const SIGMA_PER_ASPECT_RATIO = 0.8;
 const MAX_SIGMA = 0.35;
-/** A vehicle's class and shape do not change, so they are averaged over this many sightings. */
-const AVERAGED_SIGHTING_COUNT = 30;
+/** Hills and bends change a box's shape over seconds; a vehicle's class does not change. */
+const ASPECT_RATIO_SIGHTING_COUNT = 30;
 const MAX_DEVIATION_SIGMAS = 3;
 
 /** What has been learnt of one vehicle's true size, from its class, its shape and where it meets the road. */
@@ -31,11 +31,11 @@ export class VehicleSize {
   private aspectRatioCount = 0;
 
   addSighting(vehicleClass: VehicleClass, aspectRatio: number | null): void {
-    const classGain = 1 / Math.min(++this.classCount, AVERAGED_SIGHTING_COUNT);
+    const classGain = 1 / ++this.classCount;
     this.classLogScale += classGain * (CLASS_SIZES[vehicleClass].logScale - this.classLogScale);
     this.classSigma += classGain * (CLASS_SIZES[vehicleClass].sigma - this.classSigma);
     if (aspectRatio === null) return;
-    const aspectRatioGain = 1 / Math.min(++this.aspectRatioCount, AVERAGED_SIGHTING_COUNT);
+    const aspectRatioGain = 1 / Math.min(++this.aspectRatioCount, ASPECT_RATIO_SIGHTING_COUNT);
     this.aspectRatio += aspectRatioGain * (aspectRatio - this.aspectRatio);
   }
 

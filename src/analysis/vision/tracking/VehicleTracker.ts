@@ -10,6 +10,7 @@ import { Track } from './Track';
 const NEW_TRACK_MIN_CONFIDENCE = 0.35;
 /** A box that lies mostly inside a tracked one is a part of that vehicle, or is hidden behind it. */
 const NEW_TRACK_MAX_OVERLAP = 0.7;
+const SAME_OUTLINE_MAX_SHIFT = 0.3;
 /** Bounds the work of a frame. The vehicles that matter are the few nearest our path. */
 const MAX_SIGHTING_COUNT = 8;
 const MAX_TRACK_COUNT = 12;
@@ -35,6 +36,12 @@ function getMatchCost(predicted: Box, seen: Box): number {
   const shiftY = (predicted.top + predicted.bottom - seen.top - seen.bottom) / 2 / height;
   const logGrowth = Math.log(getArea(seen) / getArea(predicted)) / 2;
   return Math.hypot(shiftX / MAX_SHIFT_X, shiftY / MAX_SHIFT_Y, logGrowth / MAX_LOG_GROWTH);
+}
+
+/** The detector sometimes boxes the upper or lower half of a lorry as well as the whole. */
+function isSameOutline(a: Box, b: Box): boolean {
+  const edgeShift = Math.abs(a.left - b.left) + Math.abs(a.right - b.right);
+  return edgeShift < SAME_OUTLINE_MAX_SHIFT * (a.right - a.left) && getIntersectionArea(a, b) > 0;
 }
 
 /** The sideways distance from straight ahead, in units of the vehicle's own height. */
@@ -86,8 +93,9 @@ export class VehicleTracker {
     const maxOverlapArea = NEW_TRACK_MAX_OVERLAP * getArea(box);
     const isCovered = (track: Track): boolean =>
       track.unseenS === 0 &&
-      track.sighting.confidence > confidence &&
-      getIntersectionArea(track.sighting.box, box) > maxOverlapArea;
+      (isSameOutline(track.sighting.box, box) ||
+        (track.sighting.confidence > confidence &&
+          getIntersectionArea(track.sighting.box, box) > maxOverlapArea));
     return confidence >= NEW_TRACK_MIN_CONFIDENCE && !this.tracks.some(isCovered);
   }
 

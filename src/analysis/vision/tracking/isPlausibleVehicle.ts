@@ -9,6 +9,8 @@ const MIN_HEIGHT_M = 0.8;
 const MAX_HEIGHT_M = 4.6;
 /** A car seen from the side is about 3 times as long as it is high. */
 const MAX_WIDTH_TO_HEIGHT = 4.5;
+/** A car this wide would be 2 m from the camera, at our bumper, and its roof would be above the horizon. */
+const BUMPER_WIDTH_SLOPE = 0.85;
 
 /**
  * False for a box that cannot stand on the road: our own bonnet, a reflection, a sign or a vehicle on a
@@ -22,6 +24,8 @@ export function isPlausibleVehicle(
   const { left, top, right, bottom } = sighting.slopes;
   const tolerance = MAX_SLOPE_RAD + HORIZON_SIGMAS * horizonSigmaRad;
   const height = bottom - top;
+  if (sighting.isLeftCut && sighting.isRightCut) return false;
+  if (right - left > BUMPER_WIDTH_SLOPE && top > 0) return false;
   if (right - left > MAX_WIDTH_TO_HEIGHT * height) return false;
   const isTallEnough = sighting.isTopCut || height * cameraHeightM >= MIN_HEIGHT_M * (bottom - tolerance);
   const isLowEnough = sighting.isBottomCut || height * cameraHeightM <= MAX_HEIGHT_M * (bottom + tolerance);

@@ -1,8 +1,8 @@
 import { clamp } from '../../statistics';
-import type { Sighting } from './Sighting';
+import { isWidthCut, type Sighting } from './Sighting';
 
 /** Cars run from a kei car's 1.48 m to about 1.9 m in width, and from 1.3 to 2 m in height. */
-export const CAR_WIDTH_M = 1.7;
+const CAR_WIDTH_M = 1.7;
 const CAR_HEIGHT_M = 1.58;
 const WIDTH_SIGMA = 0.07;
 const HEIGHT_SIGMA = 0.11;
@@ -14,6 +14,9 @@ const LENGTH_RATIO = 2;
 /** How much of the predicted side can be wrong, since the vehicle's heading is only assumed. */
 const SIDE_SIGMA = 0.5;
 
+/** In a picture, a vehicle's outline is drawn by its wheels and roof, which lie ahead of its bumper. */
+const OUTLINE_INSET_M = 0.5;
+
 /** Repeatability of a box's size: 0.6% under 8 m and 2.3% beyond 25 m, plus about an input pixel. */
 const JITTER_PER_M = 0.001;
 const MIN_JITTER = 0.012;
@@ -21,6 +24,8 @@ const MAX_JITTER = 0.023;
 const JITTER_PX = 0.7;
 /** A box cut in both directions only bounds the size. */
 const CUT_BOX_JITTER = 0.15;
+/** A vehicle keeps its shape, so a box whose shape is off by more than this has a wrong edge. */
+const SHAPE_TOLERANCE = 0.08;
 
 export interface RearFace {
   /** The distance if the vehicle were an average car. */
@@ -35,40 +40,65 @@ export interface RearFace {
   sideRatio: number;
 }
 
+/** What earlier frames lead us to expect of the face. */
+export interface ExpectedFace {
+  aspectRatio: number;
+  nominalDistanceM: number;
+}
+
 /**
- * Separates the rear face from the side that shows beside it, and sizes it by width and height. A cut
- * dimension is restored from the other with `knownAspectRatio`, so that the distance does not jump.
+ * Separates the rear face from the side that shows beside it, and sizes it by width and height. A dimension
+ * that is cut, or plainly wrong, is restored from the other, so that the distance does not jump.
  */
-export function measureRearFace(sighting: Sighting, headingRad: number, knownAspectRatio: number): RearFace {
+export function measureRearFace(
+  sighting: Sighting,
+  headingRad: number,
+  expected: ExpectedFace | null,
+): RearFace {
   const { left, top, right, bottom } = sighting.slopes;
-  const isWidthCut = sighting.isLeftCut || sighting.isRightCut;
-  const isHeightCut = sighting.isTopCut || sighting.isBottomCut;
-  const isToTheRight = left + right > 2 * headingRad;
+  const hasWidth = !isWidthCut(sighting);
+  const hasHeight = !sighting.isTopCut && !sighting.isBottomCut;
+  const knownAspectRatio = expected?.aspectRatio ?? CAR_ASPECT_RATIO;
 
   const sideRatio = LENGTH_RATIO * Math.max(0, left - headingRad, headingRad - right);
-  let width = (right - left) / (1 + sideRatio);
-  let height = bottom - top;
-  if (isWidthCut) width = Math.max(width, height / knownAspectRatio);
-  if (isHeightCut)
-    height = isWidthCut ? Math.max(height, width * knownAspectRatio) : width * knownAspectRatio;
-  const aspectRatio = isWidthCut || isHeightCut ? null : height / width;
+  const seenWidth = (right - left) / (1 + sideRatio);
+  const width = hasWidth ? seenWidth : Math.max(seenWidth, (bottom - top) / knownAspectRatio);
+  const height = hasHeight ? bottom - top : width * knownAspectRatio;
 
   // The side shows towards the vanishing point, so the face starts at the outer edge unless that is cut.
-  const isAnchoredRight = sighting.isLeftCut === sighting.isRightCut ? isToTheRight : sighting.isLeftCut;
-  const faceWidth = sighting.isLeftCut && sighting.isRightCut ? right - left : width;
-  const inset = isWidthCut ? faceWidth * (0.5 + sideRatio) : faceWidth / 2;
-  const bearing = isAnchoredRight ? right - inset : left + inset;
+  const isAnchoredRight = hasWidth ? left + right > 2 * headingRad : sighting.isLeftCut;
+  const edgeToCentre = width * (hasWidth ? 0.5 : 0.5 + sideRatio);
 
-  width = Math.min(width, height / MIN_ASPECT_RATIO);
+  const shapeError = expected ? getShapeError(height / width, knownAspectRatio) : 0;
+  const ifWidthIsRightM = getNominalDistanceM(width, height * Math.exp(-shapeError), sideRatio);
+  const ifHeightIsRightM = ifWidthIsRightM * Math.exp(-shapeError);
+  const insetM = sighting.pixelSlope > 0 ? OUTLINE_INSET_M : 0;
+  const expectedM = (expected?.nominalDistanceM ?? 0) + insetM;
+  const isWidthRight = Math.abs(ifWidthIsRightM - expectedM) <= Math.abs(ifHeightIsRightM - expectedM);
+  const outlineDistanceM = isWidthRight ? ifWidthIsRightM : ifHeightIsRightM;
+  const nominalDistanceM = Math.max(outlineDistanceM - insetM, outlineDistanceM / 2);
+
+  const boxJitter =
+    hasWidth || hasHeight ? clamp(JITTER_PER_M * nominalDistanceM, MIN_JITTER, MAX_JITTER) : CUT_BOX_JITTER;
+  return {
+    nominalDistanceM,
+    jitter: Math.hypot(boxJitter, (JITTER_PX * sighting.pixelSlope) / width, shapeError / 2),
+    bearing: isAnchoredRight ? right - edgeToCentre : left + edgeToCentre,
+    aspectRatio: hasWidth && hasHeight ? height / width : null,
+    sideRatio,
+  };
+}
+
+/** The logarithm of how much too tall the box is, beyond the tolerance. */
+function getShapeError(aspectRatio: number, knownAspectRatio: number): number {
+  const logRatio = Math.log(aspectRatio / knownAspectRatio);
+  return logRatio - clamp(logRatio, -SHAPE_TOLERANCE, SHAPE_TOLERANCE);
+}
+
+/** The mean of the distances from width and from height, weighted by how much each varies among cars. */
+function getNominalDistanceM(width: number, height: number, sideRatio: number): number {
   const widthVariance = WIDTH_SIGMA ** 2 + (SIDE_SIGMA * sideRatio) ** 2;
   const heightWeight = widthVariance / (widthVariance + HEIGHT_SIGMA ** 2);
-  const nominalDistanceM =
-    (CAR_WIDTH_M / width) ** (1 - heightWeight) * (CAR_HEIGHT_M / height) ** heightWeight;
-
-  const boxJitter = clamp(JITTER_PER_M * nominalDistanceM, MIN_JITTER, MAX_JITTER);
-  const jitter =
-    isWidthCut && isHeightCut
-      ? CUT_BOX_JITTER
-      : Math.hypot(boxJitter, (JITTER_PX * sighting.pixelSlope) / width);
-  return { nominalDistanceM, jitter, bearing, aspectRatio, sideRatio };
+  const faceWidth = Math.min(width, height / MIN_ASPECT_RATIO);
+  return (CAR_WIDTH_M / faceWidth) ** (1 - heightWeight) * (CAR_HEIGHT_M / height) ** heightWeight;
 }
