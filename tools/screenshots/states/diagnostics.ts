@@ -1,3 +1,5 @@
+import { loadMp4Source } from '../../../dev/recorder/PacketSource';
+import { SimulatedVideoRecorder } from '../../../dev/recorder/SimulatedVideoRecorder';
 import {
   MODEL_INPUT_HEIGHT_PX,
   MODEL_INPUT_WIDTH_PX,
@@ -23,7 +25,7 @@ function drawModelInput(): Float32Array {
 async function openDiagnostics({ services, devices, tap }: ActContext): Promise<void> {
   services.navigation.push({ name: 'diagnostics' });
   // A tap waits until the screen has slid in.
-  await tap(diagnosticsMessages[devices.language].subtitle);
+  await tap(diagnosticsMessages[devices.language].testAlert);
   await devices.clock.advanceBy(4_000);
 }
 
@@ -61,7 +63,19 @@ export const states: ScreenshotState[] = [
   },
   { name: 'test-clip-recording', act: startTestClip },
   {
+    name: 'test-clip-failed',
+    async act(context) {
+      await startTestClip(context);
+      await context.devices.clock.advanceBy(10_000);
+    },
+  },
+  {
     name: 'test-clip',
+    async prepare({ devices, writeVideo }) {
+      await writeVideo('source.mp4', 4_000);
+      const source = await loadMp4Source(devices.files.readFile('source.mp4'), { isLooped: true });
+      devices.camera.createRecorder = () => new SimulatedVideoRecorder({ ...devices, source });
+    },
     async act(context) {
       await startTestClip(context);
       await context.devices.clock.advanceBy(10_000);
