@@ -26,7 +26,11 @@ const ROUTE_DEFINITIONS: RouteDefinitions = {
     isBackRefused: true,
     isUsableWhileMoving: true,
   },
-  mountCheck: { render: ({ next }) => <MountCheckScreen next={next} />, isDark: true, orientation: 'any' },
+  mountCheck: {
+    render: ({ next }) => <MountCheckScreen next={next} />,
+    isDark: true,
+    orientation: 'current',
+  },
   emergency: {
     render: ({ impact }) => <EmergencyScreen impact={impact} />,
     isDark: true,

@@ -38,7 +38,7 @@ export const mountCheckMessages = defineMessages(
       tiltDown: 'カメラを下に向けてください',
       straighten: '左右の傾きを直してください',
     },
-    cameraFailed: 'カメラを起動できません。カメラを使っているほかのアプリを閉じてください。',
+    cameraFailed: 'カメラを起動できません。\nほかのカメラアプリを閉じてください。',
     getPositionText: (percent: number) => `上から${percent}%`,
   },
 );

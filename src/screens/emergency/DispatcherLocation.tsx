@@ -2,6 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../app/ServicesContext';
+import { useControlLayout } from '../../components/camera/useControlLayout';
 import { Text } from '../../components/Text';
 import { findRegion } from '../../content/regions/findRegion';
 import type { LocationFix } from '../../devices/LocationProvider';
@@ -38,6 +39,7 @@ export function DispatcherLocation({ session }: { session: DriveSession | null }
 function KnownLocation({ position, isFresh }: { position: LocationFix; isFresh: boolean }): ReactElement {
   const { clock } = useServices().devices;
   const language = useLanguage();
+  const { isCompact } = useControlLayout();
   const messages = useMessages(emergencyMessages);
   const region = useMemo(() => findRegion(position), [position]);
   const fixEpochMs = clock.getEpochMs() - (clock.getTimestampMs() - position.timestampMs);
@@ -64,7 +66,7 @@ function KnownLocation({ position, isFresh }: { position: LocationFix; isFresh: 
           )}
         </Text>
       )}
-      <Text variant="title2" weight="500" selectable isTabular>
+      <Text variant={isCompact ? 'title3' : 'title2'} weight="500" selectable isTabular>
         {messages.formatCoordinates(position.lat, position.lon)}
       </Text>
     </View>

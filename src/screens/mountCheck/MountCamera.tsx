@@ -17,7 +17,7 @@ import { useTheme } from '../../theme/useTheme';
 import { GuideLines } from './GuideLines';
 
 /** From a third of the frame's height, above any level horizon, down to where a bonnet can still hide the road. */
-const FRAMING = { centreY: 0.6, minVisibleHeight: 0.55 };
+const FRAMING = { centreY: 0.58, minVisibleHeight: 0.5 };
 
 interface MountCameraProps {
   camera: MountCheckCamera;

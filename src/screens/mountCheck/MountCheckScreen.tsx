@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { RADIANS_PER_DEGREE } from '../../analysis/units';
@@ -22,7 +22,7 @@ import { useMountCheckCamera } from './useMountCheckCamera';
 import { useMountTilt } from './useMountTilt';
 
 export function MountCheckScreen({ next }: { next: 'drive' | 'back' }): ReactElement {
-  const { storage, drive, navigation } = useServices();
+  const { devices, storage, drive, navigation } = useServices();
   const messages = useMessages(mountCheckMessages);
   const common = useMessages(commonMessages);
   const { isLandscape, isCompact, padding } = useControlLayout();
@@ -33,6 +33,12 @@ export function MountCheckScreen({ next }: { next: 'drive' | 'back' }): ReactEle
   const [edits, setEdits] = useState<Partial<Settings>>({});
   const [isLeaving, setIsLeaving] = useState(false);
   const { saveSettings, errorMessage } = useSettingsUpdate();
+
+  // The drive follows the mount even with auto-rotate off, so the calibration must be made the same way up.
+  const mountOrientation = tilt?.orientation;
+  useEffect(() => {
+    if (mountOrientation) void devices.display.lockToPhoneOrientation();
+  }, [devices, mountOrientation]);
 
   const key = CALIBRATION_KEYS[geometry ? getOrientation(geometry) : 'portrait'];
   const calibration =
