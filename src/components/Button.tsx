@@ -13,8 +13,7 @@ const VARIANTS = {
   secondary: { background: 'fill', content: 'text' },
   danger: { background: 'dangerFill', content: 'onDanger' },
   secondaryDanger: { background: 'fill', content: 'danger' },
-  plain: { background: null, content: 'accent' },
-} as const satisfies Record<string, { background: ColorToken | null; content: ColorToken }>;
+} as const satisfies Record<string, { background: ColorToken; content: ColorToken }>;
 
 interface ButtonProps {
   label: string;
@@ -49,7 +48,7 @@ export function Button({
       disabled={isDisabled || isBusy}
       aria-label={label}
       aria-busy={isBusy}
-      style={[styles.button, styles[size], background && { backgroundColor: colors[background] }, style]}
+      style={[styles.button, styles[size], { backgroundColor: colors[background] }, style]}
     >
       {isBusy && <ActivityIndicator color={colors[content]} />}
       {!isBusy && icon && <Icon icon={icon} color={content} size={size === 'drive' ? SIZE.icon : 20} />}

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler, Platform, StatusBar } from 'react-native';
+import { BackHandler, Keyboard, Platform, StatusBar } from 'react-native';
 import { parkCar } from '../testing/parkCar';
 import { freezeAnimations } from '../testing/freezeAnimations';
 import { renderApp } from '../testing/renderApp';
@@ -37,6 +37,23 @@ test('a replaced screen is unmounted at once', async () => {
   });
   await act(async () => navigation.replace({ name: 'licences' }));
   expect(screen.queryByTestId('screen-storage', { includeHiddenElements: true })).toBeNull();
+});
+
+test('a tab is not rendered until it is selected', async () => {
+  await renderApp();
+  expect(screen.queryByText('Drive settings', { includeHiddenElements: true })).toBeNull();
+  await press('Menu', 'tab');
+  expect(screen.getByText('Drive settings')).toBeOnTheScreen();
+});
+
+test('the keyboard is dismissed before a form opens, so that the form can raise it', async () => {
+  await renderApp();
+  const fieldCounts: number[] = [];
+  jest
+    .spyOn(Keyboard, 'dismiss')
+    .mockImplementation(() => void fieldCounts.push(screen.queryAllByLabelText('Phone number').length));
+  await press('Add number');
+  expect(fieldCounts).toEqual([0]);
 });
 
 test('a dark screen has a light status bar', async () => {

@@ -15,7 +15,7 @@ export const appMessages = defineMessages(
       title: 'Something went wrong',
       message: 'This screen could not be shown. Your saved trips and clips are not affected.',
     },
-    emergencyNumbers: 'In an emergency, call 110 for the police or 119 for an ambulance.',
+    emergencyNumbers: 'Police 110 · Ambulance 119',
   },
   {
     speedLock: {
@@ -31,6 +31,6 @@ export const appMessages = defineMessages(
       title: '問題が発生しました',
       message: '画面を表示できませんでした。\n保存済みの記録と映像は残っています。',
     },
-    emergencyNumbers: '緊急時は、警察 110番、救急 119番へ。',
+    emergencyNumbers: '警察 110番 · 救急 119番',
   },
 );

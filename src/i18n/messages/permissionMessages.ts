@@ -54,8 +54,7 @@ export const permissionMessages = defineMessages(
       },
       storageFailed: {
         title: 'The drive could not start',
-        message:
-          'A new trip could not be saved. Your earlier trips are kept. Free some storage, then start again.',
+        message: 'Free some storage, then start again.\nYour earlier trips are kept.',
       },
     },
   },
