@@ -43,7 +43,11 @@ export class GpsSpeedResolver {
     this.previousFix = fix;
 
     this.isZeroFalse = fix.speedMps === 0 && this.checkMotionContinues(meanSpeedMps ?? 0, elapsedS);
-    const isStuck = this.updateShortfall(fix.speedMps ?? 0, meanSpeedMps, elapsedS);
+    // After a start the mean is slow to rise, and the filter already shows the motion.
+    const isFilterClear =
+      meanSpeedMps !== null && filteredSpeedMps !== null && filteredSpeedMps > CLEAR_MOTION_SPEED_MPS;
+    const advanceMps = isFilterClear ? Math.max(meanSpeedMps, filteredSpeedMps) : meanSpeedMps;
+    const isStuck = this.updateShortfall(fix.speedMps ?? 0, advanceMps, elapsedS);
     const speed =
       fix.speedMps === null || this.isZeroFalse || isStuck
         ? derivePositionSpeed(meanSpeedMps, filteredSpeedMps)
@@ -62,12 +66,12 @@ export class GpsSpeedResolver {
   }
 
   /** Returns true while `reportedMps` is stuck above what the positions show. */
-  private updateShortfall(reportedMps: number, meanSpeedMps: number | null, elapsedS: number): boolean {
+  private updateShortfall(reportedMps: number, advanceMps: number | null, elapsedS: number): boolean {
     const limitM = STUCK_SHORTFALL_M + STUCK_SHORTFALL_PER_SCATTER * this.fixWindow.scatterM;
-    if (reportedMps === 0 || meanSpeedMps === null || !this.hasPositionChanged) {
+    if (reportedMps === 0 || advanceMps === null || !this.hasPositionChanged) {
       this.shortfallM = 0;
     } else {
-      const changeM = (MIN_ADVANCE_SHARE * reportedMps - meanSpeedMps) * elapsedS;
+      const changeM = (MIN_ADVANCE_SHARE * reportedMps - advanceMps) * elapsedS;
       this.shortfallM = clamp(this.shortfallM + changeM, 0, MAX_SHORTFALL_RATIO * limitM);
     }
     return this.shortfallM > limitM;

@@ -4,9 +4,9 @@ import type { GpsSpeed } from './GpsSpeedResolver';
 import { Leg } from './Leg';
 
 /** Beyond the drift of a good fix, yet short enough to follow a street corner. */
-const MIN_LEG_M = 20;
-/** Scatter lengthens a leg by about 2 * (scatter / length)^2: 2% at this ratio. */
-const LEG_PER_SCATTER = 10;
+const MIN_LEG_M = 25;
+/** An error of twice the scatter at both ends lengthens a leg by (2 * scatter / length)^2: 1% at this ratio. */
+const LEG_PER_SCATTER = 20;
 /** A position that moves away while the speed stays under this is drifting. */
 const MIN_DEPARTURE_SPEED_MPS = 1.5;
 /** No drift goes this far, so a queue that only ever creeps is counted here. */

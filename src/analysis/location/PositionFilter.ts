@@ -11,6 +11,8 @@ const INITIAL_VELOCITY_DEVIATION_MPS = 15;
 const VELOCITY_VARIANCE_RATE_M2PS3 = 1.5 ** 2;
 /** A receiver's accuracy is mostly a slowly varying offset; about a quarter changes from fix to fix. */
 const ACCURACY_NOISE_SHARE = 0.25;
+/** A reflection lasts for several fixes, so the scatter between neighbours shows only about half of the error. */
+const ERROR_PER_SCATTER = 2;
 const MIN_NOISE_M = 1;
 /** Beyond the filter's own uncertainty, no manoeuvre takes a car this far from its predicted position. */
 const JUMP_MARGIN_M = 15;
@@ -67,5 +69,5 @@ export class PositionFilter {
 }
 
 function getNoiseM(fix: LocationFix, scatterM: number): number {
-  return Math.max(MIN_NOISE_M, scatterM, ACCURACY_NOISE_SHARE * fix.accuracyM);
+  return Math.max(MIN_NOISE_M, ERROR_PER_SCATTER * scatterM, ACCURACY_NOISE_SHARE * fix.accuracyM);
 }

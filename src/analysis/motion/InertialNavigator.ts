@@ -6,6 +6,7 @@ import { LateralFilter } from './LateralFilter';
 import type { MotionStep } from './MotionSampler';
 import { SpeedFilter } from './SpeedFilter';
 import { StandstillDetector } from './StandstillDetector';
+import type { VectorHistory } from './VectorHistory';
 
 /** Long enough to average out a bump, and short beside a driver's reaction. */
 const ACCEL_WINDOW_MS = 300;
@@ -23,11 +24,11 @@ export class InertialNavigator {
   private lastReading: GpsReading | null = null;
 
   /** Reading any value needs one `addStep` first. */
-  constructor(up: Vector3) {
+  constructor(up: Vector3, accelHistory: VectorHistory) {
     this.attitude = new Attitude(up);
     this.speedFilter = new SpeedFilter(this.attitude);
     this.lateralFilter = new LateralFilter(this.attitude);
-    this.standstill = new StandstillDetector(this.speedFilter);
+    this.standstill = new StandstillDetector(this.speedFilter, accelHistory);
   }
 
   get isStationary(): boolean {
@@ -57,7 +58,12 @@ export class InertialNavigator {
       this.lastReading = reading;
       if (standstill.addReading(reading)) speedFilter.addGpsSpeed(reading.timestampMs, reading.speed);
     }
+    const wasStationary = standstill.isStationary;
     standstill.addStep(step, attitude.axes, reading);
+    if (standstill.isStationary && !wasStationary) {
+      speedFilter.enterRest();
+      this.lateralFilter.enterRest();
+    }
     if (standstill.isStationary) {
       speedFilter.holdAtRest(step);
       if (standstill.isQuiet) attitude.learnBiasAtRest(step);

@@ -6,6 +6,7 @@ import type { Attitude } from './Attitude';
 import type { MotionStep } from './MotionSampler';
 import {
   AT_REST,
+  doubtTilt,
   getStepVariance,
   INITIAL_DRIFT_MPS3,
   INITIAL_LEAK_MPS2,
@@ -75,6 +76,11 @@ export class LateralFilter {
     const [leakGain = 0, driftGain = 0, mountYawGain = 0] = covariance.update(jacobian, variance);
     attitude.correctMountYaw(mountYawGain * residualMps2);
     attitude.correctTilt('left', leakGain * residualMps2, driftGain * residualMps2);
+  }
+
+  /** At rest, whatever acceleration remains is a tilt error. */
+  enterRest(): void {
+    if (this.accelMps2) doubtTilt(this.covariance, getDotProduct(this.accelMps2, this.attitude.axes.left));
   }
 
   private getPrior(

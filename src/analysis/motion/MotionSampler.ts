@@ -47,8 +47,8 @@ export class MotionSampler {
     this.stepStartMs = timestampMs;
     if (gyroRadps && previousGyroRadps) {
       const change = subtractVectors(gyroRadps, previousGyroRadps);
-      // The difference of two samples has twice their variance, on each of three axes.
-      const noiseRad2ps = (getDotProduct(change, change) / 6) * intervalS;
+      // The difference of two samples has twice their variance, and a mount shakes mostly about one axis.
+      const noiseRad2ps = (getDotProduct(change, change) / 2) * intervalS;
       const weight = getSmoothingWeight(durationMs / 1000, GYRO_NOISE_TIME_CONSTANT_S);
       this.gyroNoiseRad2ps += weight * (noiseRad2ps - this.gyroNoiseRad2ps);
     }

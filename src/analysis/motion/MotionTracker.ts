@@ -1,6 +1,5 @@
 import type { MotionSample, Vector3 } from '../../devices/MotionSensor';
 import type { LocationTracker } from '../location/LocationTracker';
-import { RADIANS_PER_DEGREE } from '../units';
 import type { Manoeuvre, Shock } from './EgoEvents';
 import { HarshManoeuvreDetector } from './HarshManoeuvreDetector';
 import { InertialNavigator } from './InertialNavigator';
@@ -8,12 +7,10 @@ import { MotionSampler, type MotionStep } from './MotionSampler';
 import { MountMonitor } from './MountMonitor';
 import { MountSettleDetector } from './MountSettleDetector';
 import { ShockDetector } from './ShockDetector';
-import { getAngleRad, normalizeVector } from './vectors';
+import { normalizeVector } from './vectors';
 
 /** While the phone is loose, up is the mean reading over this long: a crash is over before it has moved much. */
 const LOOSE_UP_WINDOW_MS = 1000;
-/** A loose phone whose latest readings lean further than this from that mean is being turned. */
-const MAX_STILL_ANGLE_RAD = 15 * RADIANS_PER_DEGREE;
 /** A drop is recognised this long after the phone was let go, at the latest. */
 const DROP_RECOGNITION_MS = 1000;
 
@@ -33,7 +30,6 @@ interface MountedState {
 export class MotionTracker {
   /** The unit vector against gravity, in phone axes. */
   up: Vector3;
-  isTurning = false;
   lastSampleMs: number;
   readonly shockDetector: ShockDetector;
 
@@ -83,17 +79,10 @@ export class MotionTracker {
       return;
     }
     if (!this.mounted) {
-      const { accelHistory } = this.sampler;
-      this.up = normalizeVector(accelHistory.getRecentMean(LOOSE_UP_WINDOW_MS));
-      // The step itself is left out, since it may hold the start of a crash.
-      const latestMps2 = accelHistory.getMean(
-        timestampMs - LOOSE_UP_WINDOW_MS / 2,
-        timestampMs - 1000 * step.durationS,
-      );
-      this.isTurning = getAngleRad(latestMps2, this.up) > MAX_STILL_ANGLE_RAD;
+      this.up = normalizeVector(this.sampler.accelHistory.getRecentMean(LOOSE_UP_WINDOW_MS));
       if (this.settleDetector && !this.settleDetector.addDirection(timestampMs, this.up)) return;
       this.settleDetector = null;
-      this.isTurning = false;
+
       this.mounted = this.createMountedState();
     }
 
@@ -115,7 +104,7 @@ export class MotionTracker {
   }
 
   private createMountedState(): MountedState {
-    const navigator = new InertialNavigator(this.up);
+    const navigator = new InertialNavigator(this.up, this.sampler.accelHistory);
     return {
       navigator,
       monitor: new MountMonitor(this.sampler),

@@ -27,8 +27,11 @@ const MIN_TURNING_RADIUS_M = 4.5;
 const MIN_STEADY_TILT_RAD = 17 * RADIANS_PER_DEGREE;
 const STEADY_TILT_MS = 1600;
 const MAX_STEADY_CHANGE_RAD = 3 * RADIANS_PER_DEGREE;
-/** A manoeuvre lengthens the reading and a tilt does not; under this share of the lengthening it is a tilt. */
-const MAX_LENGTHENING_SHARE = 0.25;
+/**
+ * A manoeuvre lengthens the reading and a tilt does not; under this share of the lengthening it is a tilt. A
+ * gyroscope would normally have seen it already, so with one the evidence must be stronger.
+ */
+const MAX_LENGTHENING_SHARE = { withGyroscope: 0.1, withoutGyroscope: 0.25 };
 /** More than from the steepest climb to the steepest descent: the mount is sagging. */
 const MAX_SLOW_TILT_RAD = 22 * RADIANS_PER_DEGREE;
 /** Hills average out over this time. */
@@ -65,7 +68,7 @@ export class MountMonitor {
     }
     const isSagging =
       getAngleRad(up, usualUp) > MAX_SLOW_TILT_RAD || getCameraElevationRad(up) > MAX_ELEVATION_RAD;
-    return isSagging || this.checkSteadyTilt(step.timestampMs, up, usualUp) ? -Infinity : null;
+    return isSagging || this.checkSteadyTilt(step, up, usualUp) ? -Infinity : null;
   }
 
   private checkQuickTilt({ timestampMs, gyroNoiseRad2ps }: MotionStep): boolean {
@@ -93,13 +96,14 @@ export class MountMonitor {
   }
 
   /** Needs no gyroscope. */
-  private checkSteadyTilt(timestampMs: number, up: Vector3, usualUp: Vector3): boolean {
+  private checkSteadyTilt({ timestampMs, gyroRadps }: MotionStep, up: Vector3, usualUp: Vector3): boolean {
     const { accelHistory } = this.sampler;
+    const maxShare = MAX_LENGTHENING_SHARE[gyroRadps ? 'withGyroscope' : 'withoutGyroscope'];
     const isTilted = (accelMps2: Vector3): boolean => {
       const angleRad = Math.min(getAngleRad(accelMps2, up), getAngleRad(accelMps2, usualUp));
       const lengthening = 1 / Math.cos(Math.min(angleRad, Math.PI / 4)) - 1;
       const lengthError = Math.abs(getLength(accelMps2) / this.gravityMps2 - 1);
-      return angleRad > MIN_STEADY_TILT_RAD && lengthError < MAX_LENGTHENING_SHARE * lengthening;
+      return angleRad > MIN_STEADY_TILT_RAD && lengthError < maxShare * lengthening;
     };
     const secondHalf = accelHistory.getRecentMean(STEADY_TILT_MS / 2);
     if (!isTilted(secondHalf)) return false;

@@ -39,8 +39,7 @@ interface Candidate {
 export interface ShockReference {
   /** The unit vector against gravity. */
   up: Vector3;
-  /** While the phone is being turned, `up` is out of date, and only the length of a reading can be judged. */
-  isTurning: boolean;
+
   /** While the phone is loose or in a hand, a light shock says nothing of the car. */
   isDisturbed: boolean;
 }
@@ -71,7 +70,7 @@ export class ShockDetector {
   ): void {
     const { timestampMs, accelMps2 } = sample;
     const readingMps2 = getLength(accelMps2);
-    const verticalMps2 = reference.isTurning ? readingMps2 : getDotProduct(accelMps2, reference.up);
+    const verticalMps2 = getDotProduct(accelMps2, reference.up);
     const horizontalSquared = Math.max(0, readingMps2 * readingMps2 - verticalMps2 * verticalMps2);
     const forceMps2 = Math.sqrt(
       horizontalSquared + (verticalMps2 - GRAVITY_MPS2) * (verticalMps2 - GRAVITY_MPS2),
@@ -79,7 +78,9 @@ export class ShockDetector {
     if (this.peakForceMps2 === null || forceMps2 > this.peakForceMps2) this.peakForceMps2 = forceMps2;
 
     const isShockReading = readingMps2 > MIN_SHOCK_READING_MPS2;
-    const isOverThreshold = isShockReading && forceMps2 >= this.thresholdMps2;
+    // A hand turns the phone faster than `up` follows, so gravity itself could then pass for 2 g of force.
+    const judgedMps2 = reference.isDisturbed ? Math.min(forceMps2, readingMps2) : forceMps2;
+    const isOverThreshold = isShockReading && judgedMps2 >= this.thresholdMps2;
     const isOverMinorThreshold = isShockReading && horizontalSquared > MINOR_THRESHOLD_MPS2 ** 2;
     this.overThresholdMs = isOverThreshold
       ? this.overThresholdMs + Math.min(intervalMs, MAX_SAMPLE_DURATION_MS)

@@ -5,6 +5,7 @@ import type { Attitude } from './Attitude';
 import type { MotionStep } from './MotionSampler';
 import {
   AT_REST,
+  doubtTilt,
   getStepVariance,
   INITIAL_DRIFT_MPS3,
   INITIAL_LEAK_MPS2,
@@ -23,22 +24,26 @@ const LEAK_JACOBIAN = [1, 0, 0, 0];
 const INITIAL_LAG_S = 1;
 const INITIAL_LAG_DEVIATION_S = 0.6;
 const MAX_LAG_S = 2.5;
-const LAG_VARIANCE_RATE = 0.01 ** 2;
+const LAG_VARIANCE_RATE = 0.03 ** 2;
 /** 6 s of steps: the longest lag plus the age of a late fix. */
 const HISTORY_CAPACITY = 64;
-const SPEED_DEVIATION_MPS = { receiver: 0.3, positions: 2 };
+const SPEED_DEVIATION_MPS = { receiver: 0.4, positions: 2 };
 /** The receiver's smoothing is not a pure delay; it differs from one by about this. */
-const LAG_SPREAD_S = 0.2;
+const LAG_SPREAD_S = 0.3;
 /** Vibration, and the share of an acceleration that the mount's yaw and the body's pitch can misplace. */
 const ACCEL_NOISE_MPS2 = 0.1;
 const ACCEL_SCALE_ERROR = 0.15;
 const OUTLIER_DEVIATION_COUNT = 3;
-/** Disagreement for longer than any hard manoeuvre lasts means that the tilt is wrong. */
-const MAX_DISAGREEMENT_MS = 5000;
+/** A tilt error is a steady false acceleration: over these seconds it varies by less than a manoeuvre does. */
+const STEADY_SECOND_COUNT = 5;
+const MAX_STEADY_RANGE_MPS2 = 2;
+/** An outlier is the error of about this many seconds. */
+const OUTLIER_AGE_S = 3;
 /** At town speed, a larger error changes a time gap by over 15%. */
 const MAX_TRUSTED_DEVIATION_MPS = 2;
 const UNKNOWN_SPEED_DEVIATION_MPS = 15;
 const REST_SPEED_DEVIATION_MPS = 0.1;
+const REST_WINDOW_MS = 500;
 /** Nobody reverses faster. */
 const MAX_REVERSE_SPEED_MPS = 4;
 
@@ -63,7 +68,7 @@ export class SpeedFilter {
   private lagS = INITIAL_LAG_S;
   /** -1 while reversing. */
   private direction = 1;
-  private disagreementStartMs: number | null = null;
+  private wasOutlier = false;
 
   constructor(private readonly attitude: Attitude) {}
 
@@ -100,6 +105,11 @@ export class SpeedFilter {
     if (!this.isTrusted) this.applyAccelPrior(ORDINARY_DRIVING, durationS, forwardMps2);
   }
 
+  /** At rest, whatever acceleration remains is a tilt error. */
+  enterRest(): void {
+    doubtTilt(this.covariance, this.getAccelMps2(REST_WINDOW_MS));
+  }
+
   /** Call it after `addStep` for each step at rest. */
   holdAtRest({ durationS, accelMps2 }: MotionStep): void {
     this.setVelocity(0, REST_SPEED_DEVIATION_MPS);
@@ -131,18 +141,26 @@ export class SpeedFilter {
     const limitMps =
       OUTLIER_DEVIATION_COUNT * Math.sqrt(covariance.getPredictionVariance(jacobian) + variance);
     if (Math.abs(innovationMps) <= limitMps) {
-      this.disagreementStartMs = null;
+      this.wasOutlier = false;
       this.applyCorrection(covariance.update(jacobian, variance), innovationMps);
       return;
     }
 
-    // One outlier is the receiver's fault. After that the receiver wins, but it is not allowed to move the tilt.
-    const isFirstOutlier = this.disagreementStartMs === null;
-    this.disagreementStartMs ??= timestampMs;
-    if (isFirstOutlier && this.isTrusted) return;
-    if (timestampMs - this.disagreementStartMs > MAX_DISAGREEMENT_MS)
-      covariance.resetState(LEAK, INITIAL_LEAK_MPS2);
+    // One outlier is the receiver's fault. After that the receiver wins, but moves no tilt until it is seen again.
+    const isGlitch = !this.wasOutlier && this.isTrusted;
+    this.wasOutlier = true;
+    if (isGlitch) return;
+    if (this.isTrusted && this.checkAccelSteady()) doubtTilt(covariance, innovationMps / OUTLIER_AGE_S);
     this.setVelocity(speedMps + changeSinceMps, Math.sqrt(variance));
+  }
+
+  private checkAccelSteady(): boolean {
+    const { accelHistory } = this;
+    const meansMps2 = Array.from({ length: STEADY_SECOND_COUNT }, (_, second) => {
+      const endMs = accelHistory.endMs - 1000 * second;
+      return accelHistory.getMean(endMs - 1000, endMs).x;
+    });
+    return Math.max(...meansMps2) - Math.min(...meansMps2) < MAX_STEADY_RANGE_MPS2;
   }
 
   private setVelocity(velocityMps: number, deviationMps: number): void {

@@ -1,8 +1,9 @@
 import type { GpsReading } from '../location/LocationTracker';
 import type { LevelAxes } from './Attitude';
 import type { MotionStep } from './MotionSampler';
+import { PullAwayDetector } from './PullAwayDetector';
 import type { SpeedFilter } from './SpeedFilter';
-import { getDotProduct } from './vectors';
+import type { VectorHistory } from './VectorHistory';
 import { VibrationMeter } from './VibrationMeter';
 
 /** For this long after a stop a lagging receiver still reports motion, and after a start it still reports 0. */
@@ -16,24 +17,27 @@ const STOP_DEVIATION_COUNT = 3;
 /** A steady push, as in a smooth start or stop, is quiet too. */
 const MAX_REST_ACCEL_MPS2 = 0.4;
 const ACCEL_WINDOW_MS = 500;
-/** Passengers rock the car, which adds up to no velocity; a start reaches this within a second. */
-const PULL_AWAY_SPEED_MPS = 0.3;
-/** Forgetting at this rate keeps a small tilt error from adding up to a start. */
-const PULL_AWAY_TIME_CONSTANT_S = 2;
+
 /** A closing door shakes a parked car for less than this. */
 const MAX_REST_VIBRATION_MS = 3000;
 
 /** Decides when the car is at rest, from vibration, inertial speed and the receiver's speed together. */
 export class StandstillDetector {
-  isStationary = false;
-
   private readonly vibration = new VibrationMeter();
   private changedAtMs = -Infinity;
   private lastRestEvidenceMs = -Infinity;
-  private pullAway = { forwardMps: 0, leftMps: 0 };
+  /** Exists while the car is at rest. */
+  private pullAwayDetector: PullAwayDetector | null = null;
   private previousReading: GpsReading | null = null;
 
-  constructor(private readonly speedFilter: SpeedFilter) {}
+  constructor(
+    private readonly speedFilter: SpeedFilter,
+    private readonly accelHistory: VectorHistory,
+  ) {}
+
+  get isStationary(): boolean {
+    return this.pullAwayDetector !== null;
+  }
 
   get isQuiet(): boolean {
     return this.vibration.isQuiet;
@@ -46,10 +50,11 @@ export class StandstillDetector {
     vibration.addStep(step, speedFilter.isTrusted ? Math.abs(speedFilter.speedMps) : null);
     if (vibration.isQuiet || reading?.isAtRest) this.lastRestEvidenceMs = timestampMs;
 
+    const velocityMps = this.pullAwayDetector?.addStep(step, axes);
     if (!this.isStationary) {
       if (this.checkRest(timestampMs, reading)) this.setStationary(true, timestampMs);
-    } else if (this.detectPullAway(step, axes)) {
-      speedFilter.pullAway(this.pullAway.forwardMps);
+    } else if (typeof velocityMps === 'number') {
+      speedFilter.pullAway(velocityMps);
       this.setStationary(false, timestampMs);
     } else if (timestampMs - this.lastRestEvidenceMs > MAX_REST_VIBRATION_MS) {
       speedFilter.forgetSpeed();
@@ -78,24 +83,19 @@ export class StandstillDetector {
     const { speedMps } = speedFilter;
     const hasJustStarted = timestampMs - this.changedAtMs < MAX_RECEIVER_LAG_MS;
     if (hasJustStarted || !(vibration.isQuiet || reading?.isAtRest)) return false;
+    // Conclusive quiet overrules the inertial estimate, which may have gone wrong and needs the rest to recover.
+    const isInertialOverruled = reading?.speed ? reading.isAtRest : !speedFilter.isTrusted;
+    if (isInertialOverruled && vibration.isQuiet && vibration.isQuietConclusive) return true;
     if (Math.abs(speedFilter.getAccelMps2(ACCEL_WINDOW_MS)) > MAX_REST_ACCEL_MPS2) return false;
     if (reading?.speed) return speedMps < (reading.isAtRest ? CONFIRMED_STOP_SPEED_MPS : STOP_SPEED_MPS);
     const toleranceMps = vibration.isQuietConclusive ? STOP_DEVIATION_COUNT * speedFilter.deviationMps : 0;
     return speedMps < CONFIRMED_STOP_SPEED_MPS + toleranceMps;
   }
 
-  private detectPullAway({ durationS, accelMps2 }: MotionStep, axes: LevelAxes): boolean {
-    const { pullAway } = this;
-    const retention = Math.exp(-durationS / PULL_AWAY_TIME_CONSTANT_S);
-    pullAway.forwardMps =
-      retention * pullAway.forwardMps + getDotProduct(accelMps2, axes.forward) * durationS;
-    pullAway.leftMps = retention * pullAway.leftMps + getDotProduct(accelMps2, axes.left) * durationS;
-    return Math.hypot(pullAway.forwardMps, pullAway.leftMps) >= PULL_AWAY_SPEED_MPS;
-  }
-
   private setStationary(isStationary: boolean, timestampMs: number): void {
-    this.isStationary = isStationary;
     this.changedAtMs = timestampMs;
-    this.pullAway = { forwardMps: 0, leftMps: 0 };
+    this.pullAwayDetector = isStationary
+      ? new PullAwayDetector(this.accelHistory.getRecentMean(ACCEL_WINDOW_MS))
+      : null;
   }
 }

@@ -1,11 +1,16 @@
-import { getSmoothingWeight } from '../statistics';
+import { clamp, getSmoothingWeight } from '../statistics';
 import type { MotionStep } from './MotionSampler';
 import { getDotProduct } from './vectors';
 
 /** One cycle of a car body's bounce. */
 const WINDOW_MS = 1000;
-/** Averaging into steps removes an idling engine's shake, and leaves less than this. A road leaves more. */
-const MAX_QUIET_MPS2 = 0.12;
+/** Mounts differ fivefold in how much they shake, so quiet is a share of this one's median vibration in motion. */
+const QUIET_SHARE = 0.25;
+const INITIAL_MOVING_MPS2 = 0.4;
+/** From a stiff mount on new asphalt to a loose one on a broken road. */
+const MOVING_RANGE_MPS2 = { min: 0.25, max: 0.8 };
+/** The running median moves by a factor of e in this time. */
+const MOVING_TIME_CONSTANT_S = 30;
 /** At this speed the road's vibration has nearly reached its usual level. */
 const MIN_CRUISE_SPEED_MPS = 5;
 const CRUISE_TIME_CONSTANT_S = 10;
@@ -16,6 +21,7 @@ const MAX_CRUISE_QUIET_SHARE = 0.2;
 export class VibrationMeter {
   isQuiet = false;
   private readonly steps: MotionStep[] = [];
+  private movingMps2 = INITIAL_MOVING_MPS2;
   private cruiseQuietShare = 0;
 
   /** False on a road so smooth, or in a mount so soft, that driving feels like rest. */
@@ -29,11 +35,17 @@ export class VibrationMeter {
     steps.push(step);
     while (step.timestampMs - (steps[1] ?? step).timestampMs >= WINDOW_MS) steps.shift();
     if (step.timestampMs - (steps[0] ?? step).timestampMs < WINDOW_MS) return;
-    this.isQuiet = getVariance(steps) < MAX_QUIET_MPS2 ** 2;
-    if (speedMps !== null && speedMps >= MIN_CRUISE_SPEED_MPS) {
-      const weight = getSmoothingWeight(step.durationS, CRUISE_TIME_CONSTANT_S);
-      this.cruiseQuietShare += weight * (Number(this.isQuiet) - this.cruiseQuietShare);
-    }
+    const vibrationMps2 = Math.sqrt(Math.max(0, getVariance(steps)));
+    this.isQuiet = vibrationMps2 < QUIET_SHARE * this.movingMps2;
+
+    const isCruising = speedMps === null ? !this.isQuiet : speedMps >= MIN_CRUISE_SPEED_MPS;
+    if (!isCruising) return;
+    const factor = Math.exp(
+      (Math.sign(vibrationMps2 - this.movingMps2) * step.durationS) / MOVING_TIME_CONSTANT_S,
+    );
+    this.movingMps2 = clamp(factor * this.movingMps2, MOVING_RANGE_MPS2.min, MOVING_RANGE_MPS2.max);
+    const weight = getSmoothingWeight(step.durationS, CRUISE_TIME_CONSTANT_S);
+    this.cruiseQuietShare += weight * (Number(this.isQuiet) - this.cruiseQuietShare);
   }
 }
 

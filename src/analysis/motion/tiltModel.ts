@@ -3,7 +3,7 @@ import type { Attitude } from './Attitude';
 
 /** The first two states of both tilt filters: the leak of gravity into their axis, and its rate of growth. */
 export const LEAK = 0;
-export const DRIFT = 1;
+const DRIFT = 1;
 
 /** A trip may start in the middle of a manoeuvre, which is then mistaken for gravity. */
 export const INITIAL_LEAK_MPS2 = 1.5;
@@ -19,7 +19,7 @@ export interface AccelPrior {
   correlationS: number;
 }
 
-export const AT_REST: AccelPrior = { deviationMps2: 0.15, correlationS: 0.5 };
+export const AT_REST: AccelPrior = { deviationMps2: 0.25, correlationS: 0.3 };
 /** Over many seconds, a car's accelerations average to zero. */
 export const ORDINARY_DRIVING: AccelPrior = { deviationMps2: 0.7, correlationS: 10 };
 
@@ -27,6 +27,13 @@ export function propagateTilt(covariance: ErrorCovariance, attitude: Attitude, d
   covariance.propagate(LEAK, DRIFT, attitude.gyroWeight * durationS);
   covariance.addVariance(LEAK, attitude.leakVariance);
   covariance.addVariance(DRIFT, DRIFT_VARIANCE_RATE * durationS);
+}
+
+/** Lets the next measurements move the tilt by about `leakMps2`, and the bias that may have built it up. */
+export function doubtTilt(covariance: ErrorCovariance, leakMps2: number): void {
+  const deviationMps2 = Math.min(INITIAL_LEAK_MPS2, Math.abs(leakMps2));
+  covariance.addVariance(LEAK, deviationMps2 ** 2);
+  covariance.addVariance(DRIFT, ((INITIAL_DRIFT_MPS3 * deviationMps2) / INITIAL_LEAK_MPS2) ** 2);
 }
 
 /**

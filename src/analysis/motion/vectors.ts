@@ -23,6 +23,10 @@ export function addScaled(base: Vector3, vector: Vector3, factor: number): Vecto
   return { x: base.x + factor * vector.x, y: base.y + factor * vector.y, z: base.z + factor * vector.z };
 }
 
+export function scaleVector({ x, y, z }: Vector3, factor: number): Vector3 {
+  return { x: factor * x, y: factor * y, z: factor * z };
+}
+
 export function subtractVectors(first: Vector3, second: Vector3): Vector3 {
   return addScaled(first, second, -1);
 }
@@ -35,7 +39,7 @@ export function interpolateVectors(from: Vector3, to: Vector3, weight: number): 
 /** The zero vector stays zero. */
 export function normalizeVector(vector: Vector3): Vector3 {
   const length = getLength(vector);
-  return length > 0 ? addScaled(ZERO_VECTOR, vector, 1 / length) : ZERO_VECTOR;
+  return length > 0 ? scaleVector(vector, 1 / length) : ZERO_VECTOR;
 }
 
 /** The part of `vector` that is perpendicular to the unit vector `up`. */
