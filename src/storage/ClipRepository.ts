@@ -1,8 +1,9 @@
 import type { FileStore } from '../devices/FileStore';
+import { getClipIdSet } from './getClipIdSet';
 import { IdSet } from './IdSet';
 import { clipSchema, type Clip, type TraceSample } from './recordSchemas';
 import { serializeRecord, type RecordStore } from './RecordStore';
-import { decodeCell, encodeCell, RowFile } from './RowFile';
+import { decodeCell, encodeCell, RowFile, type RowLayout } from './RowFile';
 import {
   CLIP_KEY_PREFIX,
   getClipIdsKey,
@@ -13,7 +14,8 @@ import {
 } from './storageLayout';
 import type { TripIndex } from './TripIndex';
 
-const TRACE_COLUMN_COUNT = 3;
+/** The offset from the trigger, the force and the speed. */
+const TRACE_LAYOUT: RowLayout = { columnCount: 3, getTime: (cells, offset) => cells[offset] as number };
 const FORCE_SCALE = 1000;
 const SPEED_SCALE = 100;
 
@@ -29,16 +31,20 @@ export class ClipRepository {
     private readonly files: FileStore,
     private readonly index: TripIndex,
   ) {
-    this.savingIds = new IdSet(records.keyValues, KEYS.savingClipIds);
-    this.deletingIds = new IdSet(records.keyValues, KEYS.deletingClipIds);
-    this.unfinishedTripIds = new IdSet(records.keyValues, KEYS.unfinishedTripIds);
-    this.traces = new RowFile(files, records.problems, TRACE_COLUMN_COUNT);
+    this.savingIds = new IdSet(records, KEYS.savingClipIds, () =>
+      this.listAll()
+        .filter((clip) => clip.state === 'saving')
+        .map((clip) => clip.id),
+    );
+    this.deletingIds = new IdSet(records, KEYS.deletingClipIds);
+    this.unfinishedTripIds = new IdSet(records, KEYS.unfinishedTripIds);
+    this.traces = new RowFile(files, records.problems, TRACE_LAYOUT);
   }
 
   save(clip: Clip): void {
     const text = serializeRecord(clipSchema, clip);
     this.writeAndIndex(clip.tripId, () => {
-      this.getIdSet(clip.tripId).add(clip.id);
+      getClipIdSet(this.records, clip.tripId).add(clip.id);
       if (clip.state === 'saving') this.savingIds.add(clip.id);
       this.records.keyValues.set(getClipKey(clip.id), text);
       if (clip.state !== 'saving') this.savingIds.remove(clip.id);
@@ -52,7 +58,7 @@ export class ClipRepository {
 
   /** Oldest first. */
   listForTrip(tripId: string): Clip[] {
-    return this.getAll(this.getIdSet(tripId).list());
+    return this.getAll(getClipIdSet(this.records, tripId).list());
   }
 
   /** Oldest first. Scans every key. */
@@ -65,7 +71,7 @@ export class ClipRepository {
   }
 
   hasDamagedClip(tripId: string): boolean {
-    const clipIds = this.getIdSet(tripId).list();
+    const clipIds = getClipIdSet(this.records, tripId).list();
     return clipIds.some((clipId) => this.records.has(getClipKey(clipId)) && !this.get(clipId));
   }
 
@@ -81,15 +87,11 @@ export class ClipRepository {
   /** In time order; it can extend beyond the clip's video. */
   readTrace(clip: Pick<Clip, 'id'>): TraceSample[] {
     const { cells, offsets } = this.traces.read(getClipTracePath(clip.id));
-    const samples: TraceSample[] = [];
-    for (const offset of offsets) {
-      const offsetMs = cells[offset] as number;
-      // An append that failed halfway is repeated in full.
-      if (offsetMs <= (samples.at(-1)?.offsetMs ?? -Infinity)) continue;
-      const forceG = decodeCell(cells[offset + 1], FORCE_SCALE);
-      samples.push({ offsetMs, forceG, speedKmh: decodeCell(cells[offset + 2], SPEED_SCALE) });
-    }
-    return samples;
+    return offsets.map((offset) => ({
+      offsetMs: cells[offset] as number,
+      forceG: decodeCell(cells[offset + 1], FORCE_SCALE),
+      speedKmh: decodeCell(cells[offset + 2], SPEED_SCALE),
+    }));
   }
 
   /** Deletes the record, video and trace. Once begun, it is completed at the next launch at the latest. */
@@ -102,7 +104,7 @@ export class ClipRepository {
         (other) => other.id !== clipId && other.filePath === clip.filePath,
       );
       this.writeAndIndex(clip.tripId, () => {
-        this.getIdSet(clip.tripId).remove(clipId);
+        getClipIdSet(this.records, clip.tripId).remove(clipId);
         this.deleteData(clipId, isShared ? null : clip.filePath);
       });
     } else {
@@ -113,7 +115,7 @@ export class ClipRepository {
 
   /** A step of deleting the trip, which repeats it after a kill. */
   deleteForTrip(tripId: string): void {
-    for (const clipId of this.getIdSet(tripId).list())
+    for (const clipId of getClipIdSet(this.records, tripId).list())
       this.deleteData(clipId, this.get(clipId)?.filePath ?? null);
     this.records.keyValues.delete(getClipIdsKey(tripId));
   }
@@ -144,9 +146,5 @@ export class ClipRepository {
     return clipIds
       .flatMap((clipId) => this.get(clipId) ?? [])
       .sort((a, b) => Date.parse(a.triggerAt) - Date.parse(b.triggerAt));
-  }
-
-  private getIdSet(tripId: string): IdSet {
-    return new IdSet(this.records.keyValues, getClipIdsKey(tripId));
   }
 }

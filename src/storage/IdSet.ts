@@ -1,16 +1,21 @@
-import type { KeyValueStore } from '../devices/KeyValueStore';
 import { RECORD_ID_PATTERN } from './recordSchemas';
+import type { RecordStore } from './RecordStore';
 
 /** Record ids under one key, one a line, so that a damaged line affects no other. An empty set has no key. */
 export class IdSet {
+  /** `findIds` derives the ids from the records, and replaces the lines that are damaged. */
   constructor(
-    private readonly keyValues: KeyValueStore,
+    private readonly records: RecordStore,
     private readonly key: string,
+    private readonly findIds: () => string[] = () => [],
   ) {}
 
   list(): string[] {
-    const lines = this.keyValues.get(this.key)?.split('\n') ?? [];
-    return lines.filter((line) => RECORD_ID_PATTERN.test(line));
+    const lines = this.records.keyValues.get(this.key)?.split('\n') ?? [];
+    const ids = lines.filter((line) => RECORD_ID_PATTERN.test(line));
+    if (ids.length === lines.length) return ids;
+    this.records.problems.reportDamage(this.key, `${lines.length - ids.length} lines are not record ids.`);
+    return Array.from(new Set([...ids, ...this.findIds()]));
   }
 
   has(id: string): boolean {
@@ -20,14 +25,14 @@ export class IdSet {
   add(id: string): void {
     if (!RECORD_ID_PATTERN.test(id)) throw new Error(`id "${id}" is not a record id.`);
     const ids = this.list();
-    if (!ids.includes(id)) this.keyValues.set(this.key, [...ids, id].join('\n'));
+    if (!ids.includes(id)) this.records.keyValues.set(this.key, [...ids, id].join('\n'));
   }
 
   remove(id: string): void {
     const ids = this.list();
     if (!ids.includes(id)) return;
     const remainingIds = ids.filter((other) => other !== id);
-    if (remainingIds.length === 0) this.keyValues.delete(this.key);
-    else this.keyValues.set(this.key, remainingIds.join('\n'));
+    if (remainingIds.length === 0) this.records.keyValues.delete(this.key);
+    else this.records.keyValues.set(this.key, remainingIds.join('\n'));
   }
 }

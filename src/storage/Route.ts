@@ -1,5 +1,5 @@
 import type { RoutePoint } from './recordSchemas';
-import { decodeCell, encodeCell, type Rows } from './RowFile';
+import { decodeCell, encodeCell, type RowLayout, type Rows } from './RowFile';
 import { formatIso } from './Timeline';
 
 /** More points than this make a map or chart slow without looking different. */
@@ -16,7 +16,12 @@ const LAT_COLUMN = 2;
 const LON_COLUMN = 3;
 const SPEED_COLUMN = 4;
 const ACCURACY_COLUMN = 5;
-export const ROUTE_COLUMN_COUNT = 6;
+
+export const ROUTE_LAYOUT: RowLayout = {
+  columnCount: 6,
+  getTime: (cells, offset) =>
+    (cells[offset + DAY_COLUMN] as number) * MS_PER_DAY + (cells[offset + TIME_OF_DAY_COLUMN] as number),
+};
 
 export function encodeRoutePoint(point: RoutePoint): number[] {
   const epochMs = Date.parse(point.t);
@@ -114,7 +119,7 @@ export class Route {
   }
 
   private getEpochMs(index: number): number {
-    return this.getCell(index, DAY_COLUMN) * MS_PER_DAY + this.getCell(index, TIME_OF_DAY_COLUMN);
+    return ROUTE_LAYOUT.getTime(this.rows.cells, this.rows.offsets[index] as number);
   }
 
   private getCell(index: number, column: number): number {

@@ -7,6 +7,12 @@ const CHECKSUM_SEED = 0x5afed21e;
 const CHECKSUM_MULTIPLIER = 31;
 const NULL_CELL = -0x80000000;
 
+export interface RowLayout {
+  columnCount: number;
+  /** The time of the row that starts at `offset`; it increases from row to row. */
+  getTime(cells: Int32Array, offset: number): number;
+}
+
 export interface Rows {
   cells: Int32Array;
   /** The index in `cells` at which each intact row starts. */
@@ -21,17 +27,18 @@ export class RowFile {
   constructor(
     private readonly files: FileStore,
     private readonly problems: ProblemLog,
-    private readonly columnCount: number,
+    private readonly layout: RowLayout,
   ) {}
 
   append(filePath: string, rows: number[][]): void {
     if (rows.length === 0) return;
-    const rowLength = this.columnCount + 1;
+    const { columnCount } = this.layout;
+    const rowLength = columnCount + 1;
     const cells = new Int32Array(rows.length * rowLength);
     rows.forEach((row, rowIndex) => {
       const offset = rowIndex * rowLength;
       cells.set(row, offset);
-      cells[offset + this.columnCount] = computeChecksum(cells, offset, this.columnCount);
+      cells[offset + columnCount] = computeChecksum(cells, offset, columnCount);
     });
 
     const sizeBytes = this.files.getSizeBytes(filePath);
@@ -42,15 +49,24 @@ export class RowFile {
     this.files.append(filePath, new Uint8Array(cells.buffer));
   }
 
-  /** A missing file has no rows. A torn last row is what a kill leaves, and is not damage. */
+  /**
+   * A missing file has no rows. A torn last row is what a kill leaves, and is not damage. Rows that repeat
+   * earlier times, as retrying a failed append writes them, are skipped.
+   */
   read(filePath: string): Rows {
     const cells = this.readCells(filePath);
-    const columnCount = this.columnCount;
+    const { columnCount, getTime } = this.layout;
     const offsets: number[] = [];
     let damagedRowCount = 0;
+    let latestTime = -Infinity;
     for (let offset = 0; offset + columnCount < cells.length; offset += columnCount + 1) {
-      if (cells[offset + columnCount] === computeChecksum(cells, offset, columnCount)) offsets.push(offset);
-      else damagedRowCount += 1;
+      const time = getTime(cells, offset);
+      if (cells[offset + columnCount] !== computeChecksum(cells, offset, columnCount)) {
+        damagedRowCount += 1;
+      } else if (time > latestTime) {
+        latestTime = time;
+        offsets.push(offset);
+      }
     }
     if (damagedRowCount > 0) this.problems.reportDamage(filePath, `${damagedRowCount} rows are damaged.`);
     return { cells, offsets };

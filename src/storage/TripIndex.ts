@@ -24,7 +24,7 @@ export class TripIndex {
     private readonly records: RecordStore,
     private readonly createEntry: (tripId: string) => TripIndexEntry | null,
   ) {
-    this.staleTripIds = new IdSet(records.keyValues, KEYS.staleIndexTripIds);
+    this.staleTripIds = new IdSet(records, KEYS.staleIndexTripIds);
   }
 
   /** The newest `count` included trips that started at or after `startEpochMs` and before `endEpochMs`. */

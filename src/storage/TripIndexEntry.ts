@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import type { FileStore } from '../devices/FileStore';
-import { IdSet } from './IdSet';
+import { getClipIdSet } from './getClipIdSet';
 import { clipSchema, diagnosisSchema, tripRecordSchema } from './recordSchemas';
 import type { RecordStore } from './RecordStore';
-import { getClipIdsKey, getClipKey, getDiagnosisKey, getRoutePath, getTripKey } from './storageLayout';
+import { getClipKey, getDiagnosisKey, getRoutePath, getTripKey } from './storageLayout';
 
 export interface TripIndexEntry {
   id: string;
@@ -46,7 +46,7 @@ export function createIndexEntry(
   if (!records.has(getTripKey(tripId))) return null;
   const trip = records.read(getTripKey(tripId), tripRecordSchema);
   // A damaged clip record is counted, since its video may be intact.
-  const clips = new IdSet(records.keyValues, getClipIdsKey(tripId))
+  const clips = getClipIdSet(records, tripId)
     .list()
     .filter((clipId) => records.has(getClipKey(clipId)))
     .map((clipId) => records.read(getClipKey(clipId), clipSchema))

@@ -11,7 +11,7 @@ import {
   type TripRecord,
 } from './recordSchemas';
 import { serializeRecord, type RecordStore } from './RecordStore';
-import { encodeRoutePoint, Route, ROUTE_COLUMN_COUNT } from './Route';
+import { encodeRoutePoint, Route, ROUTE_LAYOUT } from './Route';
 import { RowFile } from './RowFile';
 import {
   getBufferDirectory,
@@ -20,6 +20,7 @@ import {
   getRoutePath,
   getTripKey,
   KEYS,
+  TRIP_KEY_PREFIX,
 } from './storageLayout';
 import type { TripIndex } from './TripIndex';
 import { createSummary, serializeOutline, sumTotals, type TripSummary, type TripTotals } from './TripSummary';
@@ -44,10 +45,12 @@ export class TripRepository {
     private readonly index: TripIndex,
     private readonly clips: ClipRepository,
   ) {
-    this.unfinishedIds = new IdSet(records.keyValues, KEYS.unfinishedTripIds);
-    this.deletingIds = new IdSet(records.keyValues, KEYS.deletingTripIds);
+    this.unfinishedIds = new IdSet(records, KEYS.unfinishedTripIds, () =>
+      records.scanIds(TRIP_KEY_PREFIX).filter((tripId) => this.getRecord(tripId)?.state === 'recording'),
+    );
+    this.deletingIds = new IdSet(records, KEYS.deletingTripIds);
     this.events = new EventLog(records);
-    this.routes = new RowFile(files, records.problems, ROUTE_COLUMN_COUNT);
+    this.routes = new RowFile(files, records.problems, ROUTE_LAYOUT);
   }
 
   /** `startedAt` must not change between saves. Append the route before the save that ends the trip. */

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 export const RECORD_ID_PATTERN = /^[\w-]+$/;
 
 const recordId = v.pipe(v.string(), v.regex(RECORD_ID_PATTERN));
-const finiteNumber = v.pipe(v.number(), v.finite());
+export const finiteNumber = v.pipe(v.number(), v.finite());
 const nullableNumber = v.nullable(finiteNumber);
 const isoTime = v.pipe(v.string(), v.isoTimestamp());
 const score = v.pipe(v.number(), v.minValue(0), v.maxValue(100));

@@ -1,16 +1,17 @@
 import * as v from 'valibot';
+import { finiteNumber } from './recordSchemas';
 
 export const SPEED_THRESHOLDS_KMH = [60, 80, 100, 120] as const;
 export const IMPACT_THRESHOLDS_G = [2, 2.5, 3, 4] as const;
 
 /** Fractions of the upright frame. */
 const calibrationSchema = v.object({
-  horizonY: v.number(),
+  horizonY: finiteNumber,
   /** 1 when the bonnet is out of view. */
-  bonnetY: v.number(),
+  bonnetY: finiteNumber,
   /** Where the direction of travel meets the horizon; absent until it has been learnt. */
-  headingX: v.optional(v.number()),
-  cameraHeightM: v.optional(v.number()),
+  headingX: v.optional(finiteNumber),
+  cameraHeightM: v.optional(finiteNumber),
 });
 
 export const settingsSchema = v.object({
