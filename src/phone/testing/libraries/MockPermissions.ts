@@ -24,18 +24,24 @@ export class MockPermissions {
   };
   readonly checkLocationAccuracy = async (): Promise<LocationAccuracy> => this.accuracy;
   readonly checkMultiple = async (permissions: Permission[]): Promise<Statuses> =>
-    Object.fromEntries(permissions.map((permission) => [permission, this.statuses[permission] ?? 'denied']));
-  readonly requestMultiple = (permissions: Permission[]): Promise<Statuses> => {
+    Object.fromEntries(permissions.map((permission) => [permission, this.checkStatus(permission)]));
+  readonly requestMultiple = async (permissions: Permission[]): Promise<Statuses> => {
     for (const permission of permissions.filter((other) => (this.statuses[other] ?? 'denied') === 'denied')) {
       this.promptedPermissions.push(permission);
       this.statuses[permission] = this.answers[permission] ?? 'granted';
     }
-    return this.checkMultiple(permissions);
+    return Object.fromEntries(permissions.map((permission) => [permission, this.statuses[permission]]));
   };
 
   refuseLocation(): void {
     this.answers['android.permission.ACCESS_COARSE_LOCATION'] = 'blocked';
     this.answers['android.permission.ACCESS_FINE_LOCATION'] = 'blocked';
     this.answers['ios.permission.LOCATION_WHEN_IN_USE'] = 'blocked';
+  }
+
+  private checkStatus(permission: Permission): PermissionStatus {
+    const status = this.statuses[permission] ?? 'denied';
+    // Android reveals that a permission is blocked only in answer to a request.
+    return status === 'blocked' && permission.startsWith('android.') ? 'denied' : status;
   }
 }
