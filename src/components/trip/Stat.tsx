@@ -16,7 +16,7 @@ interface StatProps {
 export function Stat({ value, label, variant = 'title1' }: StatProps): ReactElement {
   return (
     <View accessible aria-label={`${label}, ${value}`}>
-      <Text variant={variant} weight="600" isTabular>
+      <Text variant={variant} weight="600" isTabular={!value.startsWith(UNKNOWN_VALUE)}>
         {value.split(NUMBER_PATTERN).map((part, index) =>
           NUMBER_PATTERN.test(part) || part === '' ? (
             part

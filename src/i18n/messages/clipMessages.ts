@@ -3,6 +3,8 @@ import { defineMessages } from '../defineMessages';
 export const clipMessages = defineMessages(
   {
     noAudio: 'No audio',
+    enlarge: 'Enlarge video',
+    shrink: 'Show map and actions',
     play: 'Play',
     pause: 'Pause',
     replay: 'Play again',
@@ -14,7 +16,7 @@ export const clipMessages = defineMessages(
     trigger: 'Trigger',
     impact: 'Impact',
     formatOffset: (offset: string) => `${offset} s`,
-    partialNote: 'Recording stopped early, so this clip is shorter than usual.',
+    partial: 'Partly recorded',
     problems: {
       saving: { title: 'Saving this clip…', message: 'It can be played in a moment.' },
       failed: { title: 'No video was saved', message: 'The time, place and readings were kept.' },
@@ -60,6 +62,8 @@ export const clipMessages = defineMessages(
   },
   {
     noAudio: '音声なし',
+    enlarge: '映像を拡大',
+    shrink: '元の大きさに戻す',
     play: '再生',
     pause: '一時停止',
     replay: 'もう一度再生',
@@ -71,7 +75,7 @@ export const clipMessages = defineMessages(
     trigger: '録画操作',
     impact: '衝撃',
     formatOffset: (offset: string) => `${offset}秒`,
-    partialNote: '録画が途中で止まったため、通常より短い映像です。',
+    partial: '一部のみ録画',
     problems: {
       saving: { title: '映像を保存しています…', message: 'まもなく再生できます。' },
       failed: { title: '映像を保存できませんでした', message: '日時・場所・計測値は残っています。' },

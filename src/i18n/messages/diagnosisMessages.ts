@@ -1,7 +1,7 @@
 import { defineMessages } from '../defineMessages';
 
 const countInEnglish = (singular: string, plural: string) => (count: number) =>
-  `${count} ${count === 1 ? singular : plural}`;
+  `${count}\u00a0${count === 1 ? singular : plural}`;
 const countInJapanese = (name: string) => (count: number) => `${name}${count}回`;
 const joinInEnglish = (items: string[]): string => items.join(', ').replace(/, (?=[^,]*$)/, ' and ');
 
@@ -47,6 +47,7 @@ export const diagnosisMessages = defineMessages(
     disclaimer: 'Rough guidance only, not an official rating of skill.',
     tooShortTitle: 'Trip too short for diagnosis',
     tooShortMessage: 'Drive 1 km or more to get a score.',
+    noFixMessage: 'No distance could be measured without a GPS signal.',
     unavailableTitle: 'No diagnosis',
     unavailableMessage: 'The score of this trip is not available.',
   },
@@ -83,6 +84,7 @@ export const diagnosisMessages = defineMessages(
     disclaimer: '診断は目安です。運転技能の公的な評価ではありません。',
     tooShortTitle: '距離が短く、診断できません',
     tooShortMessage: '1km以上走るとスコアが表示されます。',
+    noFixMessage: 'GPSを受信できず、距離を計測できませんでした。',
     unavailableTitle: '診断結果がありません',
     unavailableMessage: 'この運転のスコアは表示できません。',
   },

@@ -1,14 +1,16 @@
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
+import { ActivityIndicator, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useServices } from '../../app/ServicesContext';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { type ClipStatus, hasVideo } from '../../components/trip/getClipStatus';
 import { clipMessages } from '../../i18n/messages/clipMessages';
-import { tripMessages } from '../../i18n/messages/tripMessages';
 import { useMessages } from '../../i18n/useMessages';
 import { createStyles } from '../../theme/createStyles';
 import { SPACING } from '../../theme/metrics';
@@ -18,16 +20,23 @@ import type { Playback } from './usePlayback';
 interface ClipPictureProps {
   status: ClipStatus;
   playback: Playback;
+  isEnlarged: boolean;
+  onToggleSize(): void;
   style: StyleProp<ViewStyle>;
 }
 
 /** The video, or in its place why there is none. */
-export function ClipPicture({ status, playback, style }: ClipPictureProps): ReactElement {
+export function ClipPicture({
+  status,
+  playback,
+  isEnlarged,
+  onToggleSize,
+  style,
+}: ClipPictureProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { VideoPlayer } = useServices().devices.views;
   const messages = useMessages(clipMessages);
-  const { clipStates } = useMessages(tripMessages);
 
   if (!playback.videoProps) {
     const { title, message } = messages.problems[hasVideo(status) ? 'unplayable' : status];
@@ -48,20 +57,47 @@ export function ClipPicture({ status, playback, style }: ClipPictureProps): Reac
     );
   }
   return (
-    // Screen readers use the play button.
-    <Pressable accessible={false} onPress={playback.togglePlayback} style={[styles.picture, style]}>
-      <VideoPlayer {...playback.videoProps} />
+    <View style={[styles.picture, style]}>
+      {/* Screen readers use the play button. */}
+      <Pressable accessible={false} onPress={playback.togglePlayback} style={StyleSheet.absoluteFill}>
+        <VideoPlayer {...playback.videoProps} />
+      </Pressable>
       <View style={styles.badges}>
-        {status === 'partial' && <Badge tone="caution" label={clipStates.partial} />}
+        {status === 'partial' && <Badge tone="caution" label={messages.partial} />}
         <Badge tone="camera" icon={VolumeX} label={messages.noAudio} />
       </View>
-    </Pressable>
+      <View style={styles.sizeButton}>
+        <IconButton
+          icon={isEnlarged ? Minimize2 : Maximize2}
+          label={isEnlarged ? messages.shrink : messages.enlarge}
+          color="onCameraChip"
+          background="cameraChip"
+          onPress={onToggleSize}
+        />
+      </View>
+    </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  picture: { overflow: 'hidden', backgroundColor: colors.surface },
-  problem: { alignItems: 'center', justifyContent: 'center', gap: SPACING.xs, padding: SPACING.screenMargin },
+  picture: { overflow: 'hidden' },
+  sizeButton: { position: 'absolute', right: SPACING.md, bottom: SPACING.md },
+  problem: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    padding: SPACING.screenMargin,
+    backgroundColor: colors.surface,
+  },
   problemTitle: { marginTop: SPACING.xs },
-  badges: { position: 'absolute', top: SPACING.md, right: SPACING.md, flexDirection: 'row', gap: SPACING.sm },
+  badges: {
+    position: 'absolute',
+    top: SPACING.md,
+    right: SPACING.md,
+    left: SPACING.md,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    pointerEvents: 'none',
+    gap: SPACING.sm,
+  },
 }));

@@ -1,9 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Text } from '../../components/Text';
-import { clipMessages } from '../../i18n/messages/clipMessages';
-import { useMessages } from '../../i18n/useMessages';
 import { SPACING } from '../../theme/metrics';
 import { ClipMap } from './ClipMap';
 import { ClipPicture } from './ClipPicture';
@@ -19,43 +16,60 @@ interface ClipPlaybackProps {
   footer: ReactNode;
 }
 
-/** Everything that follows the playhead, and so renders ten times a second. */
+/**
+ * Everything that follows the playhead, and so renders ten times a second. Enlarging gives the video the room
+ * of the map and the footer, which a clip from a portrait mount needs to show a number plate.
+ */
 export function ClipPlayback({ recording, footer }: ClipPlaybackProps): ReactElement {
-  const messages = useMessages(clipMessages);
+  const insets = useSafeAreaInsets();
   const playback = usePlayback(recording);
-  const layout = getPlayerLayout(useWindowDimensions(), useSafeAreaInsets());
-  const { isLandscape, videoHeightDp, contentWidthDp, plotHeightDp, mapHeightDp } = layout;
+  const [isEnlargingRequested, setIsEnlargingRequested] = useState(false);
+  const isEnlarged = isEnlargingRequested && playback.videoProps !== null;
+
+  const layout = getPlayerLayout(useWindowDimensions(), insets);
+  const { isLandscape, videoHeightDp, contentWidthDp, plotHeightDp } = layout;
+  const portraitPictureSize = isEnlarged ? styles.fill : { height: videoHeightDp };
+  const homeBarMargin = { marginBottom: insets.bottom };
   const panelSize = { width: contentWidthDp + 2 * SPACING.screenMargin };
+
+  const controls = (
+    <>
+      <ClipReadouts recording={recording} playback={playback} />
+      <Scrubber
+        recording={recording}
+        playback={playback}
+        widthDp={contentWidthDp}
+        plotHeightDp={plotHeightDp}
+      />
+    </>
+  );
   return (
     <View style={[styles.fill, isLandscape && styles.row]}>
       <ClipPicture
         status={recording.status}
         playback={playback}
-        style={isLandscape ? styles.fill : { height: videoHeightDp }}
+        isEnlarged={isEnlarged}
+        onToggleSize={() => setIsEnlargingRequested(!isEnlarged)}
+        style={isLandscape ? [styles.fill, homeBarMargin] : portraitPictureSize}
       />
-      <View style={[panelSize, !isLandscape && styles.portraitPanel]}>
-        <ScrollView contentContainerStyle={styles.content}>
-          <ClipReadouts recording={recording} playback={playback} />
-          <Scrubber
-            recording={recording}
-            playback={playback}
-            widthDp={contentWidthDp}
-            plotHeightDp={plotHeightDp}
-          />
-          {recording.status === 'partial' && (
-            <Text variant="caption" color="caution">
-              {messages.partialNote}
-            </Text>
-          )}
-          <ClipMap
-            recording={recording}
-            positionMs={playback.positionMs}
-            widthDp={contentWidthDp}
-            heightDp={mapHeightDp}
-          />
-        </ScrollView>
-        {footer}
-      </View>
+      {isEnlarged && !isLandscape && (
+        <View style={[styles.content, styles.centred, panelSize, homeBarMargin]}>{controls}</View>
+      )}
+      {!isEnlarged && (
+        <View style={[panelSize, !isLandscape && [styles.fill, styles.centred]]}>
+          <ScrollView contentContainerStyle={styles.content}>
+            {controls}
+
+            <ClipMap
+              recording={recording}
+              positionMs={playback.positionMs}
+              widthDp={contentWidthDp}
+              heightDp={layout.mapHeightDp}
+            />
+          </ScrollView>
+          {footer}
+        </View>
+      )}
     </View>
   );
 }
@@ -63,7 +77,7 @@ export function ClipPlayback({ recording, footer }: ClipPlaybackProps): ReactEle
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  portraitPanel: { flex: 1, alignSelf: 'center' },
+  centred: { alignSelf: 'center' },
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.screenMargin,

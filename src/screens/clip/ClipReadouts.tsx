@@ -67,7 +67,7 @@ export function ClipReadouts({
 }
 
 const useStyles = createStyles((colors) => ({
-  readouts: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xl },
+  readouts: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   button: {
     width: SIZE.button,
     height: SIZE.button,

@@ -3,10 +3,10 @@ import { SIZE, SPACING } from '../../theme/metrics';
 
 const VIDEO_ASPECT_RATIO = 9 / 16;
 /** The header, readouts, scrubber without its plot, buttons, and the gaps between them. */
-const FIXED_HEIGHT_DP = 60 + 72 + 62 + 28 + 68;
-const MIN_MAP_HEIGHT_DP = 132;
-const MAX_MAP_HEIGHT_DP = 260;
-const LANDSCAPE_PANEL_WIDTH_DP = 330;
+const FIXED_HEIGHT_DP = 274;
+const MIN_MAP_HEIGHT_DP = 150;
+const MAX_MAP_HEIGHT_DP = 280;
+const LANDSCAPE_PANEL_WIDTH_DP = 350;
 const MIN_LARGE_HEIGHT_DP = 760;
 
 export interface PlayerLayout {

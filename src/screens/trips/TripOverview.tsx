@@ -1,7 +1,9 @@
+import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../app/ServicesContext';
 import { Text } from '../../components/Text';
+import { Note } from '../../components/trip/Note';
 import { formatDate, formatLongDay } from '../../i18n/dateFormatters';
 import { tripMessages } from '../../i18n/messages/tripMessages';
 import { formatDuration, formatKilometres } from '../../i18n/quantityFormatters';
@@ -9,7 +11,7 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { useMessages } from '../../i18n/useMessages';
 import { SPACING } from '../../theme/metrics';
 import { SpeedChart } from './chart/SpeedChart';
-import { DiagnosisView } from './diagnosis/DiagnosisView';
+import { describeMissingDiagnosis } from './diagnosis/describeDiagnosis';
 import { ScoreButton } from './diagnosis/ScoreButton';
 import { formatTimeRange } from './formatTimeRange';
 import type { MarkSelection } from './marks/TripMark';
@@ -49,10 +51,10 @@ export function TripOverview({ trip, widthDp, ...selection }: TripOverviewProps)
             {figures.filter(Boolean).join(' · ')}
           </Text>
         </View>
-        {diagnosis && <ScoreButton trip={trip} score={diagnosis.total} />}
+        {diagnosis && <ScoreButton trip={trip} diagnosis={diagnosis} />}
       </View>
       <TripNotices trip={trip} />
-      {!diagnosis && record && <DiagnosisView trip={trip} />}
+      {!diagnosis && <Note icon={Gauge} tone="neutral" {...describeMissingDiagnosis(trip, language)} />}
       {timeRange && <SpeedChart trip={trip} timeRange={timeRange} widthDp={widthDp} {...selection} />}
       <Text variant="headline" role="heading">
         {messages.eventsAndClips}

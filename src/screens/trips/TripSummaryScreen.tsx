@@ -1,6 +1,8 @@
+import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useServices } from '../../app/ServicesContext';
+import { EmptyState } from '../../components/EmptyState';
 import { Separator } from '../../components/Separator';
 import { Text } from '../../components/Text';
 import { ButtonBar } from '../../components/trip/ButtonBar';
@@ -12,6 +14,7 @@ import { tripMessages } from '../../i18n/messages/tripMessages';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useMessages } from '../../i18n/useMessages';
 import { SPACING } from '../../theme/metrics';
+import { describeMissingDiagnosis } from './diagnosis/describeDiagnosis';
 import { DiagnosisView } from './diagnosis/DiagnosisView';
 import { formatTimeRange } from './formatTimeRange';
 import { TripMap } from './map/TripMap';
@@ -34,10 +37,10 @@ export function TripSummaryScreen({ tripId }: { tripId: string }): ReactElement 
   const trip = useTrip(tripId);
   if (!trip) return <RecordNotFound title={messages.notFoundTitle} message={messages.notFoundMessage} />;
 
-  const { record, timeRange, points, marks, clips } = trip;
+  const { record, diagnosis, timeRange, points, marks, clips } = trip;
   const clipList = <SummaryClips marks={marks} onMarkPress={selection.onMarkPress} />;
   // After a crash, the clip matters more than the score.
-  const hasImpactClip = clips.some(({ cause }) => cause === 'impact');
+  const areClipsFirst = !diagnosis || clips.some(({ cause }) => cause === 'impact');
   return (
     <MapSheet layout={layout} map={<TripMap trip={trip} layout={layout} {...selection} />}>
       <ScrollView contentContainerStyle={styles.content}>
@@ -57,10 +60,15 @@ export function TripSummaryScreen({ tripId }: { tripId: string }): ReactElement 
         {record && <TripStats record={record} hasFix={points.length > 0} />}
         <TripNotices trip={trip} />
         <Separator />
-        {hasImpactClip && clipList}
-        <DiagnosisView trip={trip} />
-        {!hasImpactClip && clipList}
+        {areClipsFirst && clipList}
+        {diagnosis ? (
+          <DiagnosisView trip={trip} diagnosis={diagnosis} />
+        ) : (
+          <EmptyState icon={Gauge} {...describeMissingDiagnosis(trip, language)} />
+        )}
+        {!areClipsFirst && clipList}
       </ScrollView>
+      <Separator />
       <ButtonBar
         buttons={[
           {
@@ -76,7 +84,7 @@ export function TripSummaryScreen({ tripId }: { tripId: string }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, padding: SPACING.screenMargin, paddingBottom: SPACING.sm },
+  content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.screenMargin, paddingBottom: SPACING.lg },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,9 +6,8 @@ import { RADIUS, SIZE, SPACING } from '../../theme/metrics';
 
 /** The sheet's rounded edge lies over the map by this much. */
 export const SHEET_OVERLAP_DP = RADIUS.large;
-/** Of the window's height: a small phone needs more of its height for the sheet. */
-const MAP_FRACTIONS = { small: 0.36, large: 0.39 };
-const MIN_LARGE_HEIGHT_DP = 760;
+/** Of the window's height. The map and the sheet share the room that the status bar and a header take. */
+const MAP_FRACTION = 0.32;
 const LANDSCAPE_SHEET_FRACTION = 0.56;
 
 export interface MapSheetLayout {
@@ -36,10 +35,13 @@ export function useMapSheetLayout(headerHeightDp: number): MapSheetLayout {
         contentWidthDp: getContentWidth(sheetWidthDp - right),
       };
     }
-    const mapFraction = height >= MIN_LARGE_HEIGHT_DP ? MAP_FRACTIONS.large : MAP_FRACTIONS.small;
+
     return {
       isLandscape: false,
-      mapSize: { width, height: Math.round(height * mapFraction) + SHEET_OVERLAP_DP },
+      mapSize: {
+        width,
+        height: Math.round(height * MAP_FRACTION + (top + headerHeightDp) / 2) + SHEET_OVERLAP_DP,
+      },
       mapInsets: { top: top + headerHeightDp, right, bottom: SHEET_OVERLAP_DP, left },
       contentWidthDp: getContentWidth(width),
     };

@@ -13,7 +13,7 @@ const withClipState = (state: 'saving' | 'partial' | 'failed'): TripSeed => ({
   ...TOWN_TRIP,
   clips: [{ at: 0.623, state }],
 });
-const tapButton = (key: 'export' | 'share' | 'deleteClip') => (context: ActContext) =>
+const tapButton = (key: 'enlarge' | 'export' | 'share' | 'deleteClip') => (context: ActContext) =>
   context.tap(clipMessages[context.devices.language][key]);
 
 async function scrubToTrigger({ tap, swipe, devices }: ActContext): Promise<void> {
@@ -26,6 +26,11 @@ const clipStates: ScreenshotState[] = [
   createRouteState(ROUTE, 'manual', {
     trip: TOWN_TRIP,
     act: scrubToTrigger,
+    orientations: ['portrait', 'landscape'],
+  }),
+  createRouteState(ROUTE, 'enlarged', {
+    trip: TOWN_TRIP,
+    act: tapButton('enlarge'),
     orientations: ['portrait', 'landscape'],
   }),
   createRouteState(ROUTE, 'impact-playing', { trip: CRASH_TRIP }),

@@ -1,19 +1,14 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import Ruler from 'lucide-react-native/icons/ruler';
-import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import {
-  EVENT_TYPE_BY_SUB_SCORE,
-  MIN_DIAGNOSIS_DISTANCE_M,
-  type SubScore,
-} from '../../../analysis/diagnosis/computeScores';
+import { EVENT_TYPE_BY_SUB_SCORE, type SubScore } from '../../../analysis/diagnosis/computeScores';
 import { Text } from '../../../components/Text';
 import { Note } from '../../../components/trip/Note';
 import { diagnosisMessages } from '../../../i18n/messages/diagnosisMessages';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useMessages } from '../../../i18n/useMessages';
+import type { Diagnosis } from '../../../storage/recordSchemas';
 import { SPACING } from '../../../theme/metrics';
 import type { Trip } from '../readTrip';
 import { describeCameraCoverage, describeDiagnosis } from './describeDiagnosis';
@@ -24,24 +19,17 @@ const SUB_SCORES = Object.keys(EVENT_TYPE_BY_SUB_SCORE) as SubScore[];
 /** At the default text size. Larger text moves the bars under the gauge. */
 const MIN_BARS_WIDTH_DP = 150;
 
-/** The score and its explanation, or why the trip has none. */
-export function DiagnosisView({ trip: { record, diagnosis, events } }: { trip: Trip }): ReactElement {
+/** The score and its explanation. */
+export function DiagnosisView({
+  trip: { record, events },
+  diagnosis,
+}: {
+  trip: Trip;
+  diagnosis: Diagnosis;
+}): ReactElement {
   const language = useLanguage();
   const messages = useMessages(diagnosisMessages);
   const { fontScale } = useWindowDimensions();
-  if (!diagnosis) {
-    return record && record.distanceM < MIN_DIAGNOSIS_DISTANCE_M ? (
-      <Note icon={Ruler} tone="neutral" title={messages.tooShortTitle} message={messages.tooShortMessage} />
-    ) : (
-      <Note
-        icon={Info}
-        tone="neutral"
-        title={messages.unavailableTitle}
-        message={messages.unavailableMessage}
-      />
-    );
-  }
-
   const { cost, tip } = describeDiagnosis(diagnosis, events, language);
   const coverageNote = record && describeCameraCoverage(record.cameraCoverage, language);
   const speedThreshold = record ? messages.getSpeedThreshold(record.speedThresholdKmh) : undefined;

@@ -8,16 +8,18 @@ import { Touchable } from '../../../components/Touchable';
 import { getScoreBand } from '../../../components/trip/score/getScoreBand';
 import { diagnosisMessages } from '../../../i18n/messages/diagnosisMessages';
 import { useMessages } from '../../../i18n/useMessages';
+import type { Diagnosis } from '../../../storage/recordSchemas';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 import type { Trip } from '../readTrip';
 import { DiagnosisView } from './DiagnosisView';
 
 /** The total, which opens the whole diagnosis in a sheet. */
-export function ScoreButton({ trip, score }: { trip: Trip; score: number }): ReactElement {
+export function ScoreButton({ trip, diagnosis }: { trip: Trip; diagnosis: Diagnosis }): ReactElement {
   const { colors } = useTheme();
   const messages = useMessages(diagnosisMessages);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const score = diagnosis.total;
   const { name, textColor } = getScoreBand(score);
   return (
     <>
@@ -41,7 +43,7 @@ export function ScoreButton({ trip, score }: { trip: Trip; score: number }): Rea
         <Text variant="title2" role="heading" style={styles.sheetTitle}>
           {messages.title}
         </Text>
-        <DiagnosisView trip={trip} />
+        <DiagnosisView trip={trip} diagnosis={diagnosis} />
       </BottomSheet>
     </>
   );

@@ -1,7 +1,13 @@
-import { MAX_SCORE, type Scores, type TypedEvents } from '../../../analysis/diagnosis/computeScores';
+import {
+  MAX_SCORE,
+  MIN_DIAGNOSIS_DISTANCE_M,
+  type Scores,
+  type TypedEvents,
+} from '../../../analysis/diagnosis/computeScores';
 import { explainScores } from '../../../analysis/diagnosis/explainScores';
 import type { Language } from '../../../devices/Speaker';
 import { diagnosisMessages } from '../../../i18n/messages/diagnosisMessages';
+import type { Trip } from '../readTrip';
 
 /** With less, most close following would have gone unseen. */
 const MIN_CAMERA_COVERAGE = 0.5;
@@ -21,6 +27,21 @@ export function describeDiagnosis(
   return {
     cost: pointsLost > 0 ? messages.getCost(counts, pointsLost) : messages.getNegligibleCost(counts),
     tip: messages.tips[costliest.eventType],
+  };
+}
+
+/** Why a trip has no diagnosis. */
+export function describeMissingDiagnosis(
+  { record, points }: Pick<Trip, 'record' | 'points'>,
+  language: Language,
+): { title: string; message: string } {
+  const messages = diagnosisMessages[language];
+  if (!record || record.distanceM >= MIN_DIAGNOSIS_DISTANCE_M) {
+    return { title: messages.unavailableTitle, message: messages.unavailableMessage };
+  }
+  return {
+    title: messages.tooShortTitle,
+    message: points.length > 0 ? messages.tooShortMessage : messages.noFixMessage,
   };
 }
 

@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge } from '../../../components/Badge';
 import { createMapFrame } from '../../../components/trip/map/createMapFrame';
 import type { MapFrame, MapPin } from '../../../components/trip/map/MapContent';
@@ -7,7 +8,7 @@ import { NoFixMap } from '../../../components/trip/map/NoFixMap';
 import { RouteMap } from '../../../components/trip/map/RouteMap';
 import { useLanguage } from '../../../i18n/useLanguage';
 import type { ColorToken } from '../../../theme/colors';
-import { SPACING } from '../../../theme/metrics';
+import { SIZE, SPACING } from '../../../theme/metrics';
 import { describeMark, getMarkLabel } from '../marks/describeMark';
 import { MarkDisc } from '../marks/MarkDisc';
 import type { MarkSelection } from '../marks/TripMark';
@@ -17,7 +18,7 @@ import { layoutMapMarks, type PlacedMark, placeMarks } from './layoutMapMarks';
 import { listCoordinateRows } from './listCoordinateRows';
 import { ROUTE_END_SIZE_DP, RouteEnd } from './RouteEnd';
 
-const SIZES_DP = { dot: 12, pin: 33, selected: 42 };
+const SIZES_DP = { dot: 11, pin: 33, selected: 42 };
 
 interface TripMapProps extends MarkSelection {
   trip: Trip;
@@ -27,6 +28,7 @@ interface TripMapProps extends MarkSelection {
 export function TripMap({ trip, layout: { mapSize, mapInsets }, ...selection }: TripMapProps): ReactElement {
   const frame = useMemo(() => {
     const markPositions = trip.marks.flatMap(({ position }) => position ?? []);
+    // The route's ends stay first and last, since the legend names their prefectures.
     return createMapFrame([...trip.points.slice(0, 1), ...markPositions, ...trip.points], mapSize, mapInsets);
   }, [mapInsets, mapSize, trip]);
   return frame ? <FramedTripMap trip={trip} frame={frame} {...selection} /> : <NoFixMap insets={mapInsets} />;
@@ -44,6 +46,7 @@ function FramedTripMap({
   onMarkPress,
 }: FramedTripMapProps): ReactElement {
   const language = useLanguage();
+  const { top } = useSafeAreaInsets();
   const { ends, pins, dots, coordinateRows } = useMemo(() => {
     const ends = [points[0], points.at(-1)].flatMap((point) => point ?? []);
     const { pins, dots } = layoutMapMarks(marks, ends, frame);
@@ -61,7 +64,7 @@ function FramedTripMap({
   }
 
   const mapPins = [
-    ...dots.filter(isUnselected).map((dot) => createPin(dot, SIZES_DP.dot, 'surface')),
+    ...dots.filter(isUnselected).map((dot) => createPin(dot, SIZES_DP.dot, 'accent')),
     ...ends.map((position, index) => {
       const type = index === 0 ? 'start' : 'end';
       return { id: type, position, sizeDp: ROUTE_END_SIZE_DP, content: <RouteEnd type={type} /> };
@@ -73,7 +76,7 @@ function FramedTripMap({
     ...(selected ? [createPin(selected, SIZES_DP.selected, 'text')] : []),
   ];
   const description = selected && describeMark(selected.mark, language);
-  const { left, right, bottom } = frame.insets;
+  const { left, right } = frame.insets;
 
   return (
     <>
@@ -84,7 +87,7 @@ function FramedTripMap({
         coordinateRows={coordinateRows}
       />
       {description && (
-        <View style={[styles.callout, { left, right, bottom }]}>
+        <View style={[styles.callout, { top, left, right }]}>
           <Badge tone="camera" label={`${description.title} · ${description.value}`} />
         </View>
       )}
@@ -93,5 +96,12 @@ function FramedTripMap({
 }
 
 const styles = StyleSheet.create({
-  callout: { position: 'absolute', alignItems: 'center', padding: SPACING.sm, pointerEvents: 'none' },
+  callout: {
+    position: 'absolute',
+    alignItems: 'center',
+    paddingTop: 14,
+    // Clear of the header's buttons.
+    paddingHorizontal: SPACING.controlMargin + SIZE.touchTarget + SPACING.xs,
+    pointerEvents: 'none',
+  },
 });

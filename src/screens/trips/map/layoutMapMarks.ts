@@ -8,7 +8,7 @@ import type { TripMark } from '../marks/TripMark';
 /** More pins than this hide the route. */
 export const MAX_PIN_COUNT = 12;
 /** A closer dot would only cover its neighbour, and each one is a native marker on the basemap. */
-const MIN_DOT_SPACING_DP = 16;
+const MIN_DOT_SPACING_DP = 18;
 
 export interface PlacedMark {
   mark: TripMark;
