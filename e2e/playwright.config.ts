@@ -9,7 +9,7 @@ export default defineConfig({
   outputDir: path.join(PROJECT_DIRECTORY, 'test-results'),
   // The preview runs in real time and encodes video, which takes most of two cores.
   workers: 1,
-  timeout: 120_000,
+  timeout: 180_000,
   expect: { timeout: 30_000 },
   forbidOnly: true,
   reporter: 'list',
@@ -17,6 +17,7 @@ export default defineConfig({
     baseURL: BASE_URL,
     viewport: { width: 1280, height: 820 },
     timezoneId: 'Asia/Tokyo',
+    actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },
   },
