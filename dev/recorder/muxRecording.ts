@@ -1,6 +1,13 @@
-import type { EncodedPacket, IsobmffOutputFormatOptions } from 'mediabunny';
-import { createByteSource, findBox, listBoxes, readView, type Box } from '../../src/recorder/mp4/mp4Boxes';
-import { Mp4Writer } from '../../src/recorder/mp4/Mp4Writer';
+import { BufferTarget, type EncodedPacket, type IsobmffOutputFormatOptions } from 'mediabunny';
+import {
+  concatenateBytes,
+  createByteSource,
+  findBox,
+  listBoxes,
+  readView,
+  type Box,
+} from '../../src/recorder/mp4/mp4Boxes';
+import { Mp4Muxer } from '../../src/recorder/mp4/Mp4Muxer';
 import type { PacketSource } from './PacketSource';
 
 /** The default `movieFragmentInterval` of the iOS recorder. */
@@ -38,16 +45,19 @@ async function muxPackets(
   source: PacketSource,
   packets: EncodedPacket[],
   startMs: number,
-  options?: IsobmffOutputFormatOptions,
+  options: IsobmffOutputFormatOptions = { fastStart: false },
 ): Promise<Uint8Array | null> {
   if (packets.length === 0) return null;
   const keyFrameS = (packets[0] as EncodedPacket).timestamp;
-  const writer = await Mp4Writer.open(source.format, options);
+  const target = new BufferTarget();
+  const muxer = new Mp4Muxer(source.format, target, options);
+  await muxer.start();
   for (const packet of packets) {
     // A real encoder would not refer to frames before the recording, as the source's open GOP does.
-    if (packet.timestamp >= keyFrameS) await writer.addPacket(packet, packet.timestamp * 1000 - startMs);
+    if (packet.timestamp >= keyFrameS) await muxer.addPacket(packet, packet.timestamp * 1000 - startMs);
   }
-  return writer.finalize();
+  await muxer.finalize();
+  return target.buffer && new Uint8Array(target.buffer);
 }
 
 /** `head` ends with its `moov`, which gains the `mvex` box that announces the fragments of `tail`. */
@@ -60,12 +70,7 @@ function appendFragments(head: Uint8Array, tail: Uint8Array): Uint8Array {
   const parts = [movieExtends, ...fragmentBoxes].map((box) =>
     tail.subarray(box.offsetBytes, box.endOffsetBytes),
   );
-  const bytes = new Uint8Array(parts.reduce((sum, part) => sum + part.length, head.length));
-  let offsetBytes = 0;
-  for (const part of [head, ...parts]) {
-    bytes.set(part, offsetBytes);
-    offsetBytes += part.length;
-  }
+  const bytes = concatenateBytes([head, ...parts]);
   const movieSize = readView(createByteSource(bytes), movie.offsetBytes, 4);
   movieSize.setUint32(0, movieSize.getUint32(0) + movieExtends.endOffsetBytes - movieExtends.offsetBytes);
   return bytes;

@@ -1,8 +1,16 @@
 import { loadMp4Source, type PacketSource } from '../../dev/recorder/PacketSource';
-import { createTestVideo, decodeFrames, probeVideo } from '../../dev/recorder/testing/testVideo';
+import {
+  createTestVideo,
+  decodeFrames,
+  decodeVideos,
+  probeVideo,
+  type DecodedFrame,
+} from '../../dev/recorder/testing/testVideo';
 import type { Clip } from '../storage/recordSchemas';
 import { createByteSource, listBoxes } from './mp4/mp4Boxes';
 import { RecorderHarness } from './testing/RecorderHarness';
+
+jest.setTimeout(120_000);
 
 const FRAME_MS = 100;
 /** A cut after a reference frame also drops the B-frames that precede it in time. */
@@ -18,8 +26,12 @@ async function loadVideo(bytes: Uint8Array): Promise<SourceVideo> {
 }
 
 /** For each decoded frame: its time according to the clip, and the time of the same picture in the source. */
-function getFrameTimes(harness: RecorderHarness, clip: Clip, { hashes }: SourceVideo) {
-  const frames = decodeFrames(harness.files.readFile(clip.filePath));
+function getFrameTimes(
+  harness: RecorderHarness,
+  clip: Clip,
+  { hashes }: SourceVideo,
+  frames = decodeFrames(harness.files.readFile(clip.filePath)),
+) {
   return {
     clipTimesMs: frames.map((frame) => harness.getRangeMs(clip)[0] + frame.positionMs),
     sourceTimesMs: frames.map((frame) => hashes.indexOf(frame.hash) * FRAME_MS),
@@ -43,27 +55,35 @@ describe('around a rollover', () => {
   const isInGap = (timeMs: number) => timeMs >= 121_000 && timeMs < 122_000;
   const triggerTimesMs = [...listTimesMs(110_000, 120_000, 1_100), ...listTimesMs(120_000, 133_000, 100)];
 
-  test.each(triggerTimesMs)(
-    'a trigger at %d ms keeps every recorded frame at its time',
-    async (triggerMs) => {
-      const harness = new RecorderHarness(video.source);
-      const clip = await harness.recordClipAt(triggerMs);
-      const [startMs, endMs] = harness.getRangeMs(clip);
-      const isRolledOver = triggerMs >= 121_000;
-      const isRecorded = (timeMs: number) => !(isRolledOver && isInGap(timeMs));
-      const keyFrameMs = Math.ceil((triggerMs - 10_000) / 1000) * 1000;
-      const expectedTimesMs = listTimesMs(keyFrameMs, endMs).filter(isRecorded);
+  const recordings: { harness: RecorderHarness; clip: Clip }[] = [];
+  let decodedClips: DecodedFrame[][];
 
-      expect(clip.state).toBe('saved');
-      expect(startMs).toBe(expectedTimesMs[0]);
-      expect(triggerMs + 10_000 - endMs).toBeGreaterThanOrEqual(0);
-      expect(triggerMs + 10_000 - endMs).toBeLessThanOrEqual(END_TOLERANCE_MS);
-      expect(getFrameTimes(harness, clip, video)).toEqual({
-        clipTimesMs: expectedTimesMs,
-        sourceTimesMs: expectedTimesMs,
-      });
-    },
-  );
+  beforeAll(async () => {
+    for (const triggerMs of triggerTimesMs) {
+      const harness = new RecorderHarness(video.source);
+      recordings.push({ harness, clip: await harness.recordClipAt(triggerMs) });
+    }
+    decodedClips = decodeVideos(recordings.map(({ harness, clip }) => harness.files.readFile(clip.filePath)));
+  });
+
+  test.each(triggerTimesMs)('a trigger at %d ms keeps every recorded frame at its time', (triggerMs) => {
+    const index = triggerTimesMs.indexOf(triggerMs);
+    const { harness, clip } = recordings[index]!;
+    const [startMs, endMs] = harness.getRangeMs(clip);
+    const isRolledOver = triggerMs >= 121_000;
+    const isRecorded = (timeMs: number) => !(isRolledOver && isInGap(timeMs));
+    const keyFrameMs = Math.ceil((triggerMs - 10_000) / 1000) * 1000;
+    const expectedTimesMs = listTimesMs(keyFrameMs, endMs).filter(isRecorded);
+
+    expect(clip.state).toBe('saved');
+    expect(startMs).toBe(expectedTimesMs[0]);
+    expect(triggerMs + 10_000 - endMs).toBeGreaterThanOrEqual(0);
+    expect(triggerMs + 10_000 - endMs).toBeLessThanOrEqual(END_TOLERANCE_MS);
+    expect(getFrameTimes(harness, clip, video, decodedClips[index])).toEqual({
+      clipTimesMs: expectedTimesMs,
+      sourceTimesMs: expectedTimesMs,
+    });
+  });
 
   test("the file's duration includes the gap", async () => {
     const harness = new RecorderHarness(video.source);
@@ -82,9 +102,9 @@ describe('the file', () => {
     expect(probeVideo(await recordFile()).streams.map((stream) => stream.codec_type)).toEqual(['video']);
   });
 
-  test('is a regular MP4, without fragments', async () => {
+  test('is a regular MP4 with its index first', async () => {
     const boxes = listBoxes(createByteSource(await recordFile()));
-    expect(boxes.map((box) => box.type)).toEqual(['ftyp', 'mdat', 'moov']);
+    expect(boxes.map((box) => box.type)).toEqual(['ftyp', 'moov', 'mdat']);
   });
 
   test('lasts exactly 20 s when its window starts on a key frame', async () => {

@@ -4,13 +4,14 @@ import type { Segment } from './BufferDirectory';
 import { isOverlapping, type ClipVideo, type ClipWindow } from './clipWindow';
 import { createYielder, type Yielder } from './createYielder';
 import { findNearestSegment, keepWholeSegment } from './keepWholeSegment';
+import { concatenateBytes } from './mp4/mp4Boxes';
 import { isSameFormat } from './mp4/openVideoTrack';
 import { openFootage, type Footage } from './openFootage';
 import type { RecorderContext } from './RecorderContext';
 import { remuxFootage, type CuttableFootage } from './remuxFootage';
 
-/** File writes are synchronous; this much takes a few milliseconds. */
-const WRITE_CHUNK_BYTES = 1_000_000;
+/** About a second of frames, or 1 MB. File writes are synchronous, so each must be short. */
+const PARTS_PER_WRITE = 30;
 const WRITE_ATTEMPT_COUNT = 2;
 
 /**
@@ -66,12 +67,12 @@ async function writeVideo(
   const { files, storage } = context;
   for (let attemptIndex = 0; attemptIndex < WRITE_ATTEMPT_COUNT; attemptIndex++) {
     try {
-      const { bytes, ...video } = await remuxFootage(footages, window, yieldWhenDue);
+      const { parts, ...video } = await remuxFootage(footages, window, yieldWhenDue);
       files.createDirectory(CLIPS_DIRECTORY);
       files.delete(filePath);
-      for (let offsetBytes = 0; offsetBytes < bytes.length; offsetBytes += WRITE_CHUNK_BYTES) {
+      for (let index = 0; index < parts.length; index += PARTS_PER_WRITE) {
         await yieldWhenDue();
-        files.append(filePath, bytes.subarray(offsetBytes, offsetBytes + WRITE_CHUNK_BYTES));
+        files.append(filePath, concatenateBytes(parts.slice(index, index + PARTS_PER_WRITE)));
       }
       return { ...video, filePath, fileOffsetMs: 0 };
     } catch (error) {

@@ -1,9 +1,8 @@
 import type { EncodedPacket } from 'mediabunny';
 import { AFTER_TRIGGER_MS, BEFORE_TRIGGER_MS, type ClipWindow, type TimeRange } from './clipWindow';
 import type { Yielder } from './createYielder';
-import { Mp4Writer } from './mp4/Mp4Writer';
+import { ClipMuxer } from './mp4/ClipMuxer';
 import type { VideoTrack } from './mp4/openVideoTrack';
-import { setCreationTime } from './mp4/setCreationTime';
 import type { Footage } from './openFootage';
 
 const MAXIMUM_DURATION_MS = BEFORE_TRIGGER_MS + AFTER_TRIGGER_MS;
@@ -17,7 +16,8 @@ const MAXIMUM_MISSING_MS = 2_000;
 export type CuttableFootage = Footage & { track: VideoTrack };
 
 export interface RemuxedVideo extends TimeRange {
-  bytes: Uint8Array;
+  /** The file, in consecutive parts. */
+  parts: Uint8Array[];
   /** It covers the trigger and the time after it, and has no gap but a rollover's. */
   isComplete: boolean;
 }
@@ -35,7 +35,8 @@ export async function remuxFootage(
   const startPacket = await findStartPacket(first, window, second?.startEpochMs ?? Infinity);
   const startEpochMs = startPacket ? getEpochMs(first, startPacket) : (second ?? first).startEpochMs;
   const limitMs = Math.min(window.endEpochMs - startEpochMs, MAXIMUM_DURATION_MS);
-  const writer = await Mp4Writer.open(first.track.format);
+  const muxer = new ClipMuxer(first.track.format);
+  await muxer.start();
   let durationMs = 0;
   let longestGapMs = 0;
 
@@ -53,7 +54,7 @@ export async function remuxFootage(
       if (endMs > limitMs + TOLERANCE_MS) break;
       // The leading frames of an open GOP refer to packets before the key frame.
       if (packet.timestamp >= keyPacket.timestamp) {
-        await writer.addPacket(packet, positionMs);
+        await muxer.addPacket(packet, positionMs);
         durationMs = Math.max(durationMs, endMs);
       }
       const pause = yieldWhenDue();
@@ -63,11 +64,10 @@ export async function remuxFootage(
   }
 
   if (durationMs === 0) throw new Error('No frame lies within the clip window.');
-  const bytes = await writer.finalize();
-  setCreationTime(bytes, startEpochMs);
+  const parts = await muxer.finalize(startEpochMs);
   const longestMissingMs = Math.max(startEpochMs - window.triggerEpochMs, longestGapMs, limitMs - durationMs);
   const isComplete = longestMissingMs <= MAXIMUM_MISSING_MS;
-  return { bytes, startEpochMs, endEpochMs: startEpochMs + durationMs, isComplete };
+  return { parts, startEpochMs, endEpochMs: startEpochMs + durationMs, isComplete };
 }
 
 /**

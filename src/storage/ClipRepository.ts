@@ -120,8 +120,12 @@ export class ClipRepository {
     this.records.keyValues.delete(getClipIdsKey(tripId));
   }
 
-  finishDeletions(): void {
+  /** Completes the deletions and saves that a kill interrupted. */
+  repair(): void {
     for (const clipId of this.deletingIds.list()) this.delete(clipId);
+    for (const clipId of this.savingIds.list()) {
+      if (this.get(clipId)?.state !== 'saving') this.savingIds.remove(clipId);
+    }
   }
 
   private deleteData(clipId: string, filePath: string | null): void {

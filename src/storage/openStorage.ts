@@ -48,7 +48,7 @@ export function openStorage(keyValues: KeyValueStore, files: FileStore): Storage
   const index = new TripIndex(records, (tripId) => createIndexEntry(records, files, tripId));
   const clips = new ClipRepository(records, files, index);
   const trips = new TripRepository(records, files, index, clips);
-  problems.attempt(KEYS.deletingClipIds, () => clips.finishDeletions());
+  problems.attempt(KEYS.deletingClipIds, () => clips.repair());
   problems.attempt(KEYS.deletingTripIds, () => trips.repair());
   problems.attempt(KEYS.staleIndexTripIds, () => index.repair());
 

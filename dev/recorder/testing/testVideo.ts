@@ -35,42 +35,75 @@ export function createTestVideo({
 }: TestVideoOptions = {}): Uint8Array {
   const pattern = `testsrc2=size=${size}:rate=${frameRateHz}:duration=${durationS},noise=alls=20:allf=t`;
   const encoding = [...codecArguments, '-g', String(keyFrameIntervalS * frameRateHz), '-pix_fmt', 'yuv420p'];
-  return withTemporaryFile((filePath) => {
-    run('ffmpeg', ['-f', 'lavfi', '-i', pattern, ...encoding, filePath]);
-    return new Uint8Array(readFileSync(filePath));
+  return withTemporaryDirectory([], (directoryPath) => {
+    run('ffmpeg', ['-f', 'lavfi', '-i', pattern, ...encoding, 'video.mp4'], directoryPath);
+    return new Uint8Array(readFileSync(join(directoryPath, 'video.mp4')));
   });
 }
 
 /** Every frame as ffmpeg decodes it, in presentation order. Throws at a decoding error. */
 export function decodeFrames(mp4Bytes: Uint8Array): DecodedFrame[] {
-  const output = ['-fps_mode', 'passthrough', '-enc_time_base', '1/1000', '-f', 'framemd5', '-'];
-  return withTemporaryFile((filePath) => {
-    writeFileSync(filePath, mp4Bytes);
-    return run('ffmpeg', ['-xerror', '-err_detect', 'explode', '-threads', '1', '-i', filePath, ...output])
-      .split('\n')
-      .filter((line) => line !== '' && !line.startsWith('#'))
-      .map((line) => line.split(/,\s*/))
-      .map(([, , presentationTime, , , hash = '']) => ({ positionMs: Number(presentationTime), hash }));
-  });
+  return decodeVideos([mp4Bytes]).flat();
+}
+
+/** `decodeFrames` for each video, in one process, since starting ffmpeg takes longer than decoding. */
+export function decodeVideos(videos: Uint8Array[]): DecodedFrame[][] {
+  const inputs = videos.flatMap((_, index) => [
+    '-err_detect',
+    'explode',
+    '-threads',
+    '1',
+    '-i',
+    `${index}.mp4`,
+  ]);
+  const maps = videos.flatMap((_, index) => ['-map', String(index)]);
+  const output = [
+    '-filter_threads',
+    '1',
+    '-fps_mode',
+    'passthrough',
+    '-enc_time_base',
+    '1/1000',
+    '-f',
+    'framemd5',
+    '-',
+  ];
+  const frames = videos.map((): DecodedFrame[] => []);
+  const text = withTemporaryDirectory(videos, (path) =>
+    run('ffmpeg', ['-xerror', ...inputs, ...maps, ...output], path),
+  );
+  for (const line of text.split('\n')) {
+    const [videoIndex, , presentationTime, , , hash] = line.split(/,\s*/);
+    if (hash) frames[Number(videoIndex)]?.push({ positionMs: Number(presentationTime), hash });
+  }
+  return frames;
 }
 
 export function probeVideo(mp4Bytes: Uint8Array): VideoProbe {
-  return withTemporaryFile((filePath) => {
-    writeFileSync(filePath, mp4Bytes);
-    return JSON.parse(
-      run('ffprobe', ['-show_format', '-show_streams', '-of', 'json', filePath]),
-    ) as VideoProbe;
+  const probeArguments = ['-show_format', '-show_streams', '-of', 'json', '0.mp4'];
+  return JSON.parse(
+    withTemporaryDirectory([mp4Bytes], (path) => run('ffprobe', probeArguments, path)),
+  ) as VideoProbe;
+}
+
+function run(command: string, commandArguments: string[], cwd: string): string {
+  return execFileSync(command, ['-v', 'error', ...commandArguments], {
+    cwd,
+    encoding: 'utf8',
+    stdio: 'pipe',
+    maxBuffer: Infinity,
   });
 }
 
-function run(command: string, commandArguments: string[]): string {
-  return execFileSync(command, ['-v', 'error', ...commandArguments], { encoding: 'utf8', stdio: 'pipe' });
-}
-
-function withTemporaryFile<Result>(useFile: (filePath: string) => Result): Result {
+/** The temporary directory holds the `videos` as 0.mp4, 1.mp4 and so on. */
+function withTemporaryDirectory<Result>(
+  videos: Uint8Array[],
+  action: (directoryPath: string) => Result,
+): Result {
   const directoryPath = mkdtempSync(join(tmpdir(), 'test-video-'));
   try {
-    return useFile(join(directoryPath, 'video.mp4'));
+    videos.forEach((bytes, index) => writeFileSync(join(directoryPath, `${index}.mp4`), bytes));
+    return action(directoryPath);
   } finally {
     rmSync(directoryPath, { recursive: true });
   }

@@ -23,6 +23,31 @@ export function createByteSource(bytes: Uint8Array): ByteSource {
   };
 }
 
+export function countBytes(parts: Uint8Array[]): number {
+  return parts.reduce((sum, part) => sum + part.length, 0);
+}
+
+export function concatenateBytes(parts: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(countBytes(parts));
+  let offsetBytes = 0;
+  for (const part of parts) {
+    bytes.set(part, offsetBytes);
+    offsetBytes += part.length;
+  }
+  return bytes;
+}
+
+/** `sizeBytes` includes the header. */
+export function createBoxHeader(type: string, sizeBytes: number): Uint8Array {
+  const header = new Uint8Array(BOX_HEADER_BYTES);
+  new DataView(header.buffer).setUint32(0, sizeBytes);
+  header.set(
+    Array.from(type, (character) => character.charCodeAt(0)),
+    4,
+  );
+  return header;
+}
+
 export function readView(source: ByteSource, offsetBytes: number, lengthBytes: number): DataView {
   const bytes = source.read(offsetBytes, lengthBytes);
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);

@@ -7,16 +7,12 @@ import { SimulatedVideoRecorder } from '../../../dev/recorder/SimulatedVideoReco
 import type { Coordinates } from '../../devices/LocationProvider';
 import { openStorage, type Storage } from '../../storage/openStorage';
 import type { Clip, ClipCause } from '../../storage/recordSchemas';
+import { cloneDisk, type Disk } from '../../storage/testing/Disk';
 import { Timeline } from '../../storage/Timeline';
 import { EventRecorder, type TriggerResult } from '../EventRecorder';
 import { recoverClips } from '../recoverClips';
 
 export const TRIP_ID = 'trip-1';
-
-export interface Disk {
-  keyValues: MemoryKeyValueStore;
-  files: MemoryFileStore;
-}
 
 /** An `EventRecorder` on stand-in devices, attached at time 0. */
 export class RecorderHarness {
@@ -75,7 +71,7 @@ export class RecorderHarness {
 
   /** What the process leaves on disk when it dies now. */
   async kill(mode: KillMode): Promise<Disk> {
-    const disk = { keyValues: this.keyValues.clone(), files: this.files.clone() };
+    const disk = cloneDisk(this);
     await this.videoRecorder.kill(mode, disk.files);
     return disk;
   }
