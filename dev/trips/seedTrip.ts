@@ -17,6 +17,7 @@ import { type SimulatedPoint, simulateRoute } from './simulateRoute';
 
 const SHIZUOKA = { lat: 34.9719, lon: 138.3712 };
 const CLIP_HALF_MS = 10_000;
+const CLIP_END_OFFSETS_MS = { saving: CLIP_HALF_MS, saved: CLIP_HALF_MS, partial: 3000, failed: 0 };
 const TRACE_INTERVAL_MS = 100;
 const MAGNITUDES = {
   hardAccel: 0.38,
@@ -108,8 +109,8 @@ export function seedTrip(storage: Storage, files: MemoryFileStore, options: Trip
         tripId: id,
         cause,
         triggerAt: point.t,
-        startAt: formatIso(Date.parse(point.t) - CLIP_HALF_MS),
-        endAt: formatIso(Date.parse(point.t) + (clipState === 'partial' ? 0.3 : 1) * CLIP_HALF_MS),
+        startAt: formatIso(Date.parse(point.t) - (clipState === 'failed' ? 0 : CLIP_HALF_MS)),
+        endAt: formatIso(Date.parse(point.t) + CLIP_END_OFFSETS_MS[clipState]),
         filePath: getClipVideoPath(clipId),
         fileOffsetMs,
         state: clipState,

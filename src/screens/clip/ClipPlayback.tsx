@@ -32,7 +32,7 @@ export function ClipPlayback({ recording, footer }: ClipPlaybackProps): ReactEle
   const homeBarMargin = { marginBottom: insets.bottom };
   const panelSize = { width: contentWidthDp + 2 * SPACING.screenMargin };
 
-  const controls = (
+  const controls = recording.durationMs > 0 && (
     <>
       <ClipReadouts recording={recording} playback={playback} />
       <Scrubber

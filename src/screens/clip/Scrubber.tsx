@@ -60,7 +60,8 @@ export function Scrubber({ recording, playback, widthDp, plotHeightDp }: Scrubbe
     <View>
       <View
         accessible
-        role="slider"
+        // iOS derives its adjustable trait from this name, and not from the role "slider".
+        accessibilityRole="adjustable"
         aria-label={messages.position}
         aria-valuemin={0}
         aria-valuemax={durationS}

@@ -3,7 +3,7 @@ import { type ClipTiming, getClipTiming } from '../../components/trip/getClipTim
 import type { FileStore } from '../../devices/FileStore';
 import type { Coordinates } from '../../devices/LocationProvider';
 import type { Storage } from '../../storage/openStorage';
-import type { Clip } from '../../storage/recordSchemas';
+import type { Clip, TraceSample } from '../../storage/recordSchemas';
 import { formatIso } from '../../storage/Timeline';
 
 /** The route continues this long on both sides of the clip, so that the map shows where the car came from. */
@@ -32,11 +32,14 @@ export interface ClipRecording extends ClipTiming {
 export function readClipRecording(storage: Storage, files: FileStore, clipId: string): ClipRecording | null {
   const clip = storage.clips.get(clipId);
   if (!clip) return null;
-  const timing = getClipTiming(clip);
+  const trace = storage.clips.readTrace(clip);
+  const timing = getClipTiming(clip.state === 'failed' ? extendToTrace(clip, trace) : clip);
   const { startEpochMs, durationMs, triggerMs } = timing;
-  const readings = storage.clips
-    .readTrace(clip)
-    .map(({ offsetMs, forceG, speedKmh }) => ({ timeMs: triggerMs + offsetMs, forceG, speedKmh }));
+  const readings = trace.map(({ offsetMs, forceG, speedKmh }) => ({
+    timeMs: triggerMs + offsetMs,
+    forceG,
+    speedKmh,
+  }));
   const track = storage.trips
     .readRoute(clip.tripId)
     .getPointsBetween(
@@ -45,4 +48,11 @@ export function readClipRecording(storage: Storage, files: FileStore, clipId: st
     )
     .map(({ t, lat, lon }) => ({ timeMs: Date.parse(t) - startEpochMs, lat, lon }));
   return { ...timing, clip, status: getClipStatus(clip, files), readings, track };
+}
+
+/** A failed clip has no length, but its trace still tells what happened. */
+function extendToTrace(clip: Clip, trace: TraceSample[]): Clip {
+  const getTime = (sample?: TraceSample): string =>
+    formatIso(Date.parse(clip.triggerAt) + (sample?.offsetMs ?? 0));
+  return { ...clip, startAt: getTime(trace[0]), endAt: getTime(trace.at(-1)) };
 }
