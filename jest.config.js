@@ -1,5 +1,9 @@
 const NATIVE_PRESET_TESTS = ['<rootDir>/**/*.test.tsx', '<rootDir>/src/phone/**/*.test.ts'];
 const UNTRANSPILED_PACKAGES = ['react-native', '@react-native', 'expo', '@expo', '@mhpdev'];
+// Jest runs CommonJS, where `import()` must become `require`.
+const SOURCE_TRANSFORM = {
+  '^.+\\.(js|ts|tsx)$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }],
+};
 
 module.exports = {
   // Tests simulate long drives and assert nothing about speed, so only a hang should time out.
@@ -12,6 +16,7 @@ module.exports = {
       sandboxInjectedGlobals: ['Math', 'Number'],
       testMatch: ['<rootDir>/{src,dev,tools}/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/phone/'],
+      transform: SOURCE_TRANSFORM,
     },
     {
       displayName: 'app',
@@ -22,7 +27,10 @@ module.exports = {
         // The preset's resolver would choose the ES module build.
         '^mediabunny$': require.resolve('mediabunny'),
       },
-      transform: { '\\.(tflite|wav)$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+      transform: {
+        ...SOURCE_TRANSFORM,
+        '\\.(tflite|wav)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+      },
       transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     },
   ],
