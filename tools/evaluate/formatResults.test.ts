@@ -32,3 +32,7 @@ test('a known shortfall is printed with its reason', () => {
 test('the measured value stands beside the baseline', () => {
   expect(formatResults([createResult()])).toMatch(/\| 4% +\| 63% +\|/);
 });
+
+test('a column that is empty in every row is left out', () => {
+  expect(formatResults([createResult()])).not.toContain('| Target');
+});

@@ -29,11 +29,16 @@ export function formatResults(results: Result[]): string {
   return [...formatTable(rows), '', ...shortfalls, totals].join('\n');
 }
 
+/** Leaves out a column that is empty in every row. */
 function formatTable(rows: string[][]): string[] {
-  const widths = HEADINGS.map((heading, index) =>
-    Math.max(heading.length, ...rows.map((row) => row[index]?.length ?? 0)),
-  );
-  return [HEADINGS, widths.map((width) => '-'.repeat(width)), ...rows].map(
-    (cells) => `| ${cells.map((cell, index) => cell.padEnd(widths[index] ?? 0)).join(' | ')} |`,
+  const columns = HEADINGS.map((heading, index) => ({ heading, cells: rows.map((row) => row[index] ?? '') }))
+    .filter(({ cells }) => cells.some((cell) => cell !== ''))
+    .map(({ heading, cells }) => {
+      const width = Math.max(heading.length, ...cells.map((cell) => cell.length));
+      return [heading, '-'.repeat(width), ...cells].map((cell) => cell.padEnd(width));
+    });
+  return Array.from(
+    { length: rows.length + 2 },
+    (_, index) => `| ${columns.map((lines) => lines[index]).join(' | ')} |`,
   );
 }
