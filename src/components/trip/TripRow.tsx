@@ -46,8 +46,11 @@ export function TripRow({
   const { getScoreLabel, bands } = useMessages(diagnosisMessages);
   const { id, distanceM, durationS, score, clipCount, state, isDamaged } = trip;
 
-  const figures =
-    durationS > 0 ? [`${formatKilometres(distanceM)} km`, formatDuration(durationS, language)] : [];
+  const hasDistance = distanceM > 0 || trip.outline.length > 0;
+  const figures = [
+    hasDistance && `${formatKilometres(distanceM)} km`,
+    durationS > 0 && formatDuration(durationS, language),
+  ];
   const subtitle = [time, ...figures].filter(Boolean).join(' · ');
   const stateStatus = state === 'finished' ? null : messages.statuses[state];
   const status = isDamaged ? messages.statuses.damaged : stateStatus;

@@ -82,11 +82,11 @@ export const clipMessages = defineMessages(
       missing: { title: '映像ファイルがありません', message: '日時・場所・計測値は残っています。' },
       unplayable: {
         title: 'この映像は再生できません',
-        message: 'ファイルは残っており、保存や共有はできます。',
+        message: '写真への保存や共有はできます。',
       },
     },
     notFoundTitle: '映像が見つかりません',
-    notFoundMessage: '削除されたか、記録を読み込めませんでした。',
+    notFoundMessage: '削除されたか、記録が破損しています。',
     export: '写真に保存',
     exported: '写真ライブラリに保存しました。',
     exportDenied: '写真への追加が許可されていません。映像はアプリに残っています。',
@@ -116,7 +116,7 @@ export const clipMessages = defineMessages(
       formatVideo: (range: string, triggerPosition: string) =>
         `${range}（音声なし）。発生は${triggerPosition}の位置です。`,
       formatEarlierVideo: (range: string) => `${range}（音声なし）。発生前までの映像です。`,
-      disclaimer: 'スマートフォンによる計測のため、数値は目安です。',
+      disclaimer: '数値はスマートフォンで計測した目安です。',
     },
   },
 );

@@ -57,15 +57,17 @@ export function ClipPicture({
     );
   }
   return (
-    <View style={[styles.picture, style]}>
+    <View style={[!isEnlarged && styles.picture, style]}>
       {/* Screen readers use the play button. */}
       <Pressable accessible={false} onPress={playback.togglePlayback} style={StyleSheet.absoluteFill}>
         <VideoPlayer {...playback.videoProps} />
       </Pressable>
-      <View style={styles.badges}>
-        {status === 'partial' && <Badge tone="caution" label={messages.partial} />}
-        <Badge tone="camera" icon={VolumeX} label={messages.noAudio} />
-      </View>
+      {!isEnlarged && (
+        <View style={styles.badges}>
+          {status === 'partial' && <Badge tone="caution" label={messages.partial} />}
+          <Badge tone="camera" icon={VolumeX} label={messages.noAudio} />
+        </View>
+      )}
       <View style={styles.sizeButton}>
         <IconButton
           icon={isEnlarged ? Minimize2 : Maximize2}
@@ -80,14 +82,13 @@ export function ClipPicture({
 }
 
 const useStyles = createStyles((colors) => ({
-  picture: { overflow: 'hidden' },
+  picture: { overflow: 'hidden', backgroundColor: colors.surface },
   sizeButton: { position: 'absolute', right: SPACING.md, bottom: SPACING.md },
   problem: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
     padding: SPACING.screenMargin,
-    backgroundColor: colors.surface,
   },
   problemTitle: { marginTop: SPACING.xs },
   badges: {

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../../theme/metrics';
+import { RADIUS, SPACING } from '../../theme/metrics';
 import { ClipMap } from './ClipMap';
 import { ClipPicture } from './ClipPicture';
 import { ClipReadouts } from './ClipReadouts';
@@ -12,7 +12,7 @@ import { usePlayback } from './usePlayback';
 
 interface ClipPlaybackProps {
   recording: ClipRecording;
-  /** Stays under the map. */
+  /** Stays at the bottom of the screen. */
   footer: ReactNode;
 }
 
@@ -25,12 +25,10 @@ export function ClipPlayback({ recording, footer }: ClipPlaybackProps): ReactEle
   const playback = usePlayback(recording);
   const [isEnlargingRequested, setIsEnlargingRequested] = useState(false);
   const isEnlarged = isEnlargingRequested && playback.videoProps !== null;
-
   const layout = getPlayerLayout(useWindowDimensions(), insets);
-  const { isLandscape, videoHeightDp, contentWidthDp, plotHeightDp } = layout;
-  const portraitPictureSize = isEnlarged ? styles.fill : { height: videoHeightDp };
-  const homeBarMargin = { marginBottom: insets.bottom };
-  const panelSize = { width: contentWidthDp + 2 * SPACING.screenMargin };
+  const { isLandscape, isVideoInset, videoHeightDp, contentWidthDp, plotHeightDp, mapHeightDp } = layout;
+  const isVideoFlexible = isLandscape || isEnlarged;
+  const panelStyle = { width: contentWidthDp + 2 * SPACING.screenMargin };
 
   const controls = recording.durationMs > 0 && (
     <>
@@ -43,31 +41,39 @@ export function ClipPlayback({ recording, footer }: ClipPlaybackProps): ReactEle
       />
     </>
   );
+  // The picture keeps its place in the tree, so that the video plays on through every change of layout.
   return (
-    <View style={[styles.fill, isLandscape && styles.row]}>
-      <ClipPicture
-        status={recording.status}
-        playback={playback}
-        isEnlarged={isEnlarged}
-        onToggleSize={() => setIsEnlargingRequested(!isEnlarged)}
-        style={isLandscape ? [styles.fill, homeBarMargin] : portraitPictureSize}
-      />
+    <View style={[styles.fill, isLandscape && styles.row, isEnlarged && { paddingBottom: insets.bottom }]}>
+      <View style={isVideoFlexible ? styles.fill : { height: videoHeightDp }}>
+        <ClipPicture
+          status={recording.status}
+          playback={playback}
+          isEnlarged={isEnlarged}
+          onToggleSize={() => setIsEnlargingRequested(!isEnlarged)}
+          style={[styles.fill, isVideoInset && !isEnlarged && styles.insetVideo]}
+        />
+        {isLandscape && !isEnlarged && footer}
+      </View>
       {isEnlarged && !isLandscape && (
-        <View style={[styles.content, styles.centred, panelSize, homeBarMargin]}>{controls}</View>
+        <View style={[styles.content, styles.centred, panelStyle]}>{controls}</View>
       )}
       {!isEnlarged && (
-        <View style={[panelSize, !isLandscape && [styles.fill, styles.centred]]}>
-          <ScrollView contentContainerStyle={styles.content}>
+        <View style={[panelStyle, !isLandscape && [styles.fill, styles.centred]]}>
+          <ScrollView
+            contentContainerStyle={[
+              styles.content,
+              isLandscape && { paddingTop: 0, paddingBottom: insets.bottom },
+            ]}
+          >
             {controls}
-
             <ClipMap
               recording={recording}
               positionMs={playback.positionMs}
               widthDp={contentWidthDp}
-              heightDp={layout.mapHeightDp}
+              heightDp={mapHeightDp}
             />
           </ScrollView>
-          {footer}
+          {!isLandscape && footer}
         </View>
       )}
     </View>
@@ -78,10 +84,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   centred: { alignSelf: 'center' },
-  content: {
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.screenMargin,
-    paddingTop: SPACING.lg,
-    paddingBottom: SPACING.xs,
-  },
+  insetVideo: { marginHorizontal: SPACING.screenMargin, borderRadius: RADIUS.button },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.screenMargin, paddingTop: SPACING.lg },
 });

@@ -1,17 +1,20 @@
 import { clamp, type Insets, type Size } from '../../components/trip/geometry';
 import { SIZE, SPACING } from '../../theme/metrics';
 
-const VIDEO_ASPECT_RATIO = 9 / 16;
-/** The header, readouts, scrubber without its plot, buttons, and the gaps between them. */
-const FIXED_HEIGHT_DP = 274;
-const MIN_MAP_HEIGHT_DP = 150;
+const VIDEO_HEIGHT_PER_WIDTH = 9 / 16;
+/** The header, the readouts, the scrubber without its plot, and the gaps between them. */
+const CONTROLS_HEIGHT_DP = 206;
+const FOOTER_HEIGHT_DP = SPACING.md + SIZE.button;
+const MIN_MAP_HEIGHT_DP = 104;
 const MAX_MAP_HEIGHT_DP = 280;
-const LANDSCAPE_PANEL_WIDTH_DP = 350;
-const MIN_LARGE_HEIGHT_DP = 760;
+const LANDSCAPE_PANEL_WIDTH_DP = 344;
+const MIN_TALL_HEIGHT_DP = 760;
 
 export interface PlayerLayout {
   isLandscape: boolean;
-  /** In portrait; in landscape, the video takes all the space beside the panel. */
+  /** The video keeps the screen margins, which leaves a short screen room for the map. */
+  isVideoInset: boolean;
+  /** In portrait; in landscape, the video takes the space beside the panel. */
   videoHeightDp: number;
   /** Of the readouts, scrubber and map, inside the screen margins. */
   contentWidthDp: number;
@@ -19,24 +22,17 @@ export interface PlayerLayout {
   mapHeightDp: number;
 }
 
-/** Fits the player into one screen where it can; on a small phone the map scrolls into view. */
+/** Fits the video, the trace and the map into one screen, since they play together. */
 export function getPlayerLayout({ width, height }: Size, insets: Insets): PlayerLayout {
   const isLandscape = width > height;
+  const isVideoInset = height < MIN_TALL_HEIGHT_DP;
   const panelWidthDp = isLandscape ? LANDSCAPE_PANEL_WIDTH_DP : Math.min(width, SIZE.maxContentWidth);
-  const videoHeightDp = Math.round(panelWidthDp * VIDEO_ASPECT_RATIO);
-  const plotHeightDp = height >= MIN_LARGE_HEIGHT_DP ? 56 : 32;
-  const freeHeightDp =
-    height -
-    insets.top -
-    Math.max(insets.bottom, SPACING.lg) -
-    FIXED_HEIGHT_DP -
-    videoHeightDp -
-    plotHeightDp;
-  return {
-    isLandscape,
-    videoHeightDp,
-    contentWidthDp: panelWidthDp - 2 * SPACING.screenMargin,
-    plotHeightDp,
-    mapHeightDp: clamp(freeHeightDp, MIN_MAP_HEIGHT_DP, MAX_MAP_HEIGHT_DP),
-  };
+  const contentWidthDp = panelWidthDp - 2 * SPACING.screenMargin;
+  const videoHeightDp = Math.round((isVideoInset ? contentWidthDp : panelWidthDp) * VIDEO_HEIGHT_PER_WIDTH);
+  const plotHeightDp = isVideoInset ? 28 : 56;
+  const safeHeightDp = height - insets.top - Math.max(insets.bottom, SPACING.lg);
+  const usedHeightDp =
+    CONTROLS_HEIGHT_DP + plotHeightDp + (isLandscape ? 0 : videoHeightDp + FOOTER_HEIGHT_DP);
+  const mapHeightDp = clamp(safeHeightDp - usedHeightDp, MIN_MAP_HEIGHT_DP, MAX_MAP_HEIGHT_DP);
+  return { isLandscape, isVideoInset, videoHeightDp, contentWidthDp, plotHeightDp, mapHeightDp };
 }

@@ -1,4 +1,3 @@
-import { DateTime } from 'luxon';
 import { formatIso } from '../../storage/Timeline';
 import type { TripRepository } from '../../storage/TripRepository';
 import type { TripSummary, TripTotals } from '../../storage/TripSummary';
@@ -59,10 +58,10 @@ export class HistoryPager {
     const tripItem: TripItem = { type: 'trip', key: trip.id, trip, hasDate, isFirstOfMonth };
     if (!isFirstOfMonth) return [tripItem];
 
-    const month = DateTime.fromMillis(epochMs, { locale: 'en-US' }).startOf('month');
-    this.monthStartEpochMs = month.toMillis();
+    const date = new Date(epochMs);
+    this.monthStartEpochMs = new Date(date.getFullYear(), date.getMonth()).getTime();
     const startAt = formatIso(this.monthStartEpochMs);
-    const endAt = formatIso(month.plus({ months: 1 }).toMillis());
+    const endAt = formatIso(new Date(date.getFullYear(), date.getMonth() + 1).getTime());
     const totals = this.trips.getTotals({ startAt, endAt, hasClips: this.hasClips });
     return [
       { type: 'month', key: startAt, startEpochMs: hasDate ? this.monthStartEpochMs : null, totals },

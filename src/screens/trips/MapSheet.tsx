@@ -42,12 +42,30 @@ export function MapSheet({ layout, map, header, children }: MapSheetProps): Reac
 }
 
 const useStyles = createStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.mapLand },
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapLand },
   landscapeScreen: { flexDirection: 'row' },
   map: { overflow: 'hidden' },
   header: { position: 'absolute', pointerEvents: 'box-none' },
-  sheet: { flex: 1, overflow: 'hidden', borderTopLeftRadius: RADIUS.large, backgroundColor: colors.surface },
-  bottomSheet: { marginTop: -SHEET_OVERLAP_DP, borderTopRightRadius: RADIUS.large },
-  sideSheet: { marginLeft: -SHEET_OVERLAP_DP, borderBottomLeftRadius: RADIUS.large },
+  sheet: {
+    flex: 1,
+    overflow: 'hidden',
+    // In the dark scheme, the sheet and the map are almost the same colour.
+    borderWidth: 1,
+    borderColor: colors.separator,
+    borderTopLeftRadius: RADIUS.large,
+    backgroundColor: colors.surface,
+  },
+  bottomSheet: {
+    marginTop: -SHEET_OVERLAP_DP,
+    marginHorizontal: -1,
+    borderBottomWidth: 0,
+    borderTopRightRadius: RADIUS.large,
+  },
+  sideSheet: {
+    marginLeft: -SHEET_OVERLAP_DP,
+    marginVertical: -1,
+    borderRightWidth: 0,
+    borderBottomLeftRadius: RADIUS.large,
+  },
   column: { flex: 1, width: '100%', maxWidth: SIZE.maxContentWidth, alignSelf: 'center' },
 }));

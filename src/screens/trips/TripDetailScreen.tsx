@@ -12,6 +12,7 @@ import { tripMessages } from '../../i18n/messages/tripMessages';
 import { useMessages } from '../../i18n/useMessages';
 import { SIZE, SPACING } from '../../theme/metrics';
 import { useReducedMotion } from '../../theme/useReducedMotion';
+import { useTheme } from '../../theme/useTheme';
 import { TripMap } from './map/TripMap';
 import { MapSheet } from './MapSheet';
 import { MarkRow, useMarkRowLayout } from './marks/MarkRow';
@@ -27,6 +28,7 @@ const HEADER_HEIGHT_DP = SPACING.sm + SIZE.touchTarget;
 export function TripDetailScreen({ tripId }: { tripId: string }): ReactElement {
   const { navigation } = useServices();
   const messages = useMessages(tripMessages);
+  const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const layout = useMapSheetLayout(HEADER_HEIGHT_DP);
@@ -48,14 +50,20 @@ export function TripDetailScreen({ tripId }: { tripId: string }): ReactElement {
     });
   }
 
+  const buttonBackground = scheme === 'dark' ? 'fill' : 'surface';
   const deleteButton = (
-    <IconButton icon={Trash} label={messages.deleteTrip} onPress={() => setIsDeleting(true)} />
+    <IconButton
+      icon={Trash}
+      label={messages.deleteTrip}
+      background={buttonBackground}
+      onPress={() => setIsDeleting(true)}
+    />
   );
   return (
     <MapSheet
       layout={layout}
       map={<TripMap trip={trip} layout={layout} selectedId={selectedId} onMarkPress={pressPin} />}
-      header={<ScreenHeader trailing={deleteButton} />}
+      header={<ScreenHeader buttonBackground={buttonBackground} trailing={deleteButton} />}
     >
       <FlatList
         ref={list}

@@ -28,10 +28,10 @@ export function TripOverview({ trip, widthDp, ...selection }: TripOverviewProps)
   const { clock } = useServices().devices;
   const language = useLanguage();
   const messages = useMessages(tripMessages);
-  const { record, diagnosis, timeRange } = trip;
+  const { record, diagnosis, points, timeRange } = trip;
   const figures = [
     timeRange && formatTimeRange(timeRange),
-    record && `${formatKilometres(record.distanceM)} km`,
+    record && points.length > 0 && `${formatKilometres(record.distanceM)} km`,
     record && formatDuration(record.durationS, language),
   ];
 

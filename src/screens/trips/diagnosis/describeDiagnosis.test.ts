@@ -14,9 +14,9 @@ test('the cost names each kind of event, the costliest first', () => {
   );
 });
 
-test('the cost reads naturally in Japanese', () => {
+test('the cost names the events in Japanese', () => {
   expect(describeTrip(5000, ['closeFollow', 'hardBrake', 'hardBrake'], 'ja').cost).toBe(
-    '急ブレーキ2回、車間距離不足1回で6点の減点です。',
+    '急ブレーキ2回、車間距離不足1回で6点減点',
   );
 });
 

@@ -1,12 +1,14 @@
 import { createMapFrame } from '../../../components/trip/map/createMapFrame';
 import { createEventMark } from '../testing/createMark';
-import { layoutMapMarks, MAX_PIN_COUNT } from './layoutMapMarks';
+import { layoutMapMarks } from './layoutMapMarks';
 
 const ENDS = [
   { lat: 35, lon: 138 },
   { lat: 35, lon: 138.1 },
 ];
-const FRAME = createMapFrame(ENDS, { width: 390, height: 300 }, { top: 0, right: 0, bottom: 0, left: 0 })!;
+const createFrame = (height: number) =>
+  createMapFrame(ENDS, { width: 390, height }, { top: 0, right: 0, bottom: 0, left: 0 })!;
+const FRAME = createFrame(300);
 const createBrakes = (count: number) =>
   Array.from({ length: count }, (_, index) =>
     createEventMark('hardBrake', index, { lat: 35, lon: 138 + (0.1 * index) / count }),
@@ -19,8 +21,13 @@ test('a mark without a position is left off the map', () => {
   });
 });
 
-test('the largest number of pins needs no dots', () => {
-  expect(layoutMapMarks(createBrakes(MAX_PIN_COUNT), ENDS, FRAME).pins).toHaveLength(MAX_PIN_COUNT);
+test.each([
+  [300, 12, 12],
+  [300, 13, 0],
+  [170, 6, 6],
+  [170, 7, 0],
+])('a map %i dp high draws %i events as %i pins', (height, eventCount, pinCount) => {
+  expect(layoutMapMarks(createBrakes(eventCount), ENDS, createFrame(height)).pins).toHaveLength(pinCount);
 });
 
 test('hundreds of events become a few dots along the route', () => {

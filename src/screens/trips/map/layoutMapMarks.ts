@@ -1,12 +1,14 @@
-import { getDistanceDp, type Point } from '../../../components/trip/geometry';
+import { clamp, getDistanceDp, type Point } from '../../../components/trip/geometry';
 import type { MapFrame } from '../../../components/trip/map/MapContent';
 import { PIN_SPACING_DP, separatePins } from '../../../components/trip/map/separatePins';
 import type { Coordinates } from '../../../devices/LocationProvider';
 import { splitMarks } from '../marks/splitMarks';
 import type { TripMark } from '../marks/TripMark';
 
-/** More pins than this hide the route. */
-export const MAX_PIN_COUNT = 12;
+/** More pins than one for each square of this side hide the route. */
+const AREA_PER_PIN_SIDE_DP = 72;
+const MIN_PIN_CAPACITY = 6;
+const MAX_PIN_CAPACITY = 12;
 /** A closer dot would only cover its neighbour, and each one is a native marker on the basemap. */
 const MIN_DOT_SPACING_DP = 18;
 
@@ -20,11 +22,18 @@ export interface PlacedMark {
 export function layoutMapMarks(
   marks: TripMark[],
   ends: Coordinates[],
-  { projection, size, insets }: MapFrame,
+  { projection, size, insets, padding }: MapFrame,
 ): { pins: PlacedMark[]; dots: PlacedMark[] } {
+  const routeArea =
+    (size.width - padding.left - padding.right) * (size.height - padding.top - padding.bottom);
+  const pinCapacity = clamp(
+    Math.floor(routeArea / AREA_PER_PIN_SIDE_DP ** 2),
+    MIN_PIN_CAPACITY,
+    MAX_PIN_CAPACITY,
+  );
   const split = splitMarks(
     marks.filter(({ position }) => position),
-    MAX_PIN_COUNT,
+    pinCapacity,
   );
   const pins = placeMarks(split.discs);
   const marginDp = PIN_SPACING_DP / 2;
