@@ -11,6 +11,10 @@ const CLEAR_MOTION_SPEED_MPS = 3;
 const MAX_REPORTED_DECELERATION_MPS2 = 5;
 /** A moving car's positions advance at more than this share of its speed, even through a U-turn. */
 const MIN_ADVANCE_SHARE = 0.5;
+/** A car that is stopping covers clearly less than this share of its mean speed in its last step. */
+const MIN_STEADY_SHARE = 0.9;
+/** With more scatter than this, a single step says nothing of the speed. */
+const MAX_STEP_SCATTER_M = 3;
 /** A speed is stuck once the positions are this far short of it: a fixed part and a multiple of the scatter. */
 const STUCK_SHORTFALL_M = 8;
 const STUCK_SHORTFALL_PER_SCATTER = 6;
@@ -59,10 +63,10 @@ export class GpsSpeedResolver {
   /** At a real stop the mean speed stays high for some seconds, so it alone does not refute a reported 0. */
   private checkMotionContinues(meanSpeedMps: number, elapsedS: number): boolean {
     if (meanSpeedMps < CLEAR_MOTION_SPEED_MPS) return false;
-    if (this.isZeroFalse && this.fixWindow.scatterM > CLEAR_MOTION_SPEED_MPS) return true;
+    if (this.isZeroFalse && this.fixWindow.scatterM > MAX_STEP_SCATTER_M) return true;
     const stepShare = (this.fixWindow.getStepSpeedMps() ?? 0) / meanSpeedMps;
     const isAbruptDrop = this.previousSpeedMps > MAX_REPORTED_DECELERATION_MPS2 * elapsedS;
-    return stepShare > (isAbruptDrop || this.isZeroFalse ? MIN_ADVANCE_SHARE : 0.9);
+    return stepShare > (isAbruptDrop || this.isZeroFalse ? MIN_ADVANCE_SHARE : MIN_STEADY_SHARE);
   }
 
   /** Returns true while `reportedMps` is stuck above what the positions show. */
@@ -80,7 +84,10 @@ export class GpsSpeedResolver {
 
 function derivePositionSpeed(meanSpeedMps: number | null, filteredSpeedMps: number | null): GpsSpeed | null {
   if (meanSpeedMps === null || filteredSpeedMps === null) return null;
-  if (meanSpeedMps < MAX_DRIFT_SPEED_MPS) return { speedMps: 0, source: 'positions' };
+  if (meanSpeedMps < MAX_DRIFT_SPEED_MPS) {
+    // The slow mean says rest and the quick filter says motion: either a start or a reflection.
+    return filteredSpeedMps < CLEAR_MOTION_SPEED_MPS ? { speedMps: 0, source: 'positions' } : null;
+  }
   // The filter lags less than the mean, but at low speed it is mostly noise.
   return {
     speedMps: meanSpeedMps < CLEAR_MOTION_SPEED_MPS ? meanSpeedMps : filteredSpeedMps,

@@ -47,6 +47,8 @@ export function getLevelAxes(up: Vector3, mountYawRad: number): LevelAxes {
  */
 export class Attitude {
   mountYawRad = 0;
+  /** At first, that of a yaw spread evenly over 30 degrees each way. */
+  mountYawDeviationRad = 17 * RADIANS_PER_DEGREE;
   axes: LevelAxes;
   /** Left is positive. Null without a gyroscope. */
   yawRateRadps: number | null = null;
@@ -97,7 +99,8 @@ export class Attitude {
   }
 
   /** Takes effect from the next change of `axes`. */
-  correctMountYaw(changeRad: number): void {
+  correctMountYaw(changeRad: number, deviationRad: number): void {
+    this.mountYawDeviationRad = deviationRad;
     this.mountYawRad = clamp(this.mountYawRad + changeRad, -MAX_MOUNT_YAW_RAD, MAX_MOUNT_YAW_RAD);
   }
 

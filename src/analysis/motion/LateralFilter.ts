@@ -17,8 +17,6 @@ import {
 import { getDotProduct, interpolateVectors } from './vectors';
 
 const MOUNT_YAW = 2;
-/** The deviation of a yaw that is spread evenly over 30 degrees each way. */
-const INITIAL_MOUNT_YAW_RAD = 17 * RADIANS_PER_DEGREE;
 /** A mount creeps by about a degree in five minutes. */
 const MOUNT_YAW_VARIANCE_RATE = RADIANS_PER_DEGREE ** 2 / 300;
 /** Under this, the direction of an acceleration is that of the vibration and the tilt error. */
@@ -42,15 +40,17 @@ export interface LateralEvidence {
  */
 export class LateralFilter {
   /** States: leak, drift, mount yaw. */
-  private readonly covariance = new ErrorCovariance([
-    INITIAL_LEAK_MPS2,
-    INITIAL_DRIFT_MPS3,
-    INITIAL_MOUNT_YAW_RAD,
-  ]);
+  private readonly covariance: ErrorCovariance;
   private accelMps2: Vector3 | null = null;
   private yawRateRadps = 0;
 
-  constructor(private readonly attitude: Attitude) {}
+  constructor(private readonly attitude: Attitude) {
+    this.covariance = new ErrorCovariance([
+      INITIAL_LEAK_MPS2,
+      INITIAL_DRIFT_MPS3,
+      attitude.mountYawDeviationRad,
+    ]);
+  }
 
   addStep({ durationS, accelMps2 }: MotionStep, evidence: LateralEvidence): void {
     const { attitude, covariance } = this;
@@ -63,8 +63,9 @@ export class LateralFilter {
 
     const forwardMps2 = getDotProduct(this.accelMps2, attitude.axes.forward);
     const expectedMps2 = (evidence.velocityMps ?? 0) * this.yawRateRadps;
-    const residualMps2 = getDotProduct(this.accelMps2, attitude.axes.left) - expectedMps2;
-    const showsDirection = Math.abs(forwardMps2) > Math.max(MIN_ALIGNMENT_ACCEL_MPS2, Math.abs(residualMps2));
+    const leftMps2 = getDotProduct(this.accelMps2, attitude.axes.left);
+    const residualMps2 = leftMps2 - expectedMps2;
+    const showsDirection = Math.abs(forwardMps2) > Math.max(MIN_ALIGNMENT_ACCEL_MPS2, Math.abs(leftMps2));
     const jacobian = [1, 0, showsDirection ? forwardMps2 : 0];
     const prior = this.getPrior(evidence, expectedMps2);
     const variance = getStepVariance(
@@ -74,7 +75,7 @@ export class LateralFilter {
       covariance.getPredictionVariance(jacobian),
     );
     const [leakGain = 0, driftGain = 0, mountYawGain = 0] = covariance.update(jacobian, variance);
-    attitude.correctMountYaw(mountYawGain * residualMps2);
+    attitude.correctMountYaw(mountYawGain * residualMps2, covariance.getStandardDeviation(MOUNT_YAW));
     attitude.correctTilt('left', leakGain * residualMps2, driftGain * residualMps2);
   }
 

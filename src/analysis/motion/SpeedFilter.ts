@@ -30,9 +30,15 @@ const HISTORY_CAPACITY = 64;
 const SPEED_DEVIATION_MPS = { receiver: 0.4, positions: 2 };
 /** The receiver's smoothing is not a pure delay; it differs from one by about this. */
 const LAG_SPREAD_S = 0.3;
-/** Vibration, and the share of an acceleration that the mount's yaw and the body's pitch can misplace. */
 const ACCEL_NOISE_MPS2 = 0.1;
-const ACCEL_SCALE_ERROR = 0.15;
+/**
+ * The share of an acceleration that the body's pitch and the mount's flex can misplace. It is large in a hard
+ * manoeuvre, which also keeps the receiver, at its worst just then, from moving the tilt.
+ */
+const ACCEL_ERROR_SHARE = { ordinary: 0.15, hard: 0.5 };
+const MIN_HARD_ACCEL_MPS2 = 2.5;
+/** The speed is trusted for this long after a reading, whatever its deviation. */
+const READING_TIMEOUT_MS = 2500;
 const OUTLIER_DEVIATION_COUNT = 3;
 /** A tilt error is a steady false acceleration: over these seconds it varies by less than a manoeuvre does. */
 const STEADY_SECOND_COUNT = 5;
@@ -69,6 +75,7 @@ export class SpeedFilter {
   /** -1 while reversing. */
   private direction = 1;
   private wasOutlier = false;
+  private lastReadingMs = -Infinity;
 
   constructor(private readonly attitude: Attitude) {}
 
@@ -82,7 +89,8 @@ export class SpeedFilter {
   }
 
   get isTrusted(): boolean {
-    return this.deviationMps <= MAX_TRUSTED_DEVIATION_MPS;
+    const isReadingRecent = this.accelHistory.endMs - this.lastReadingMs < READING_TIMEOUT_MS;
+    return isReadingRecent || this.deviationMps <= MAX_TRUSTED_DEVIATION_MPS;
   }
 
   /** The mean forward acceleration over the last `durationMs`. */
@@ -97,9 +105,11 @@ export class SpeedFilter {
     this.velocityMps += forwardMps2 * durationS;
     propagateTilt(covariance, attitude, durationS);
     covariance.propagate(SPEED, LEAK, -durationS);
+    const errorShare = ACCEL_ERROR_SHARE[Math.abs(forwardMps2) > MIN_HARD_ACCEL_MPS2 ? 'hard' : 'ordinary'];
+    const crosstalkMps2 = attitude.mountYawDeviationRad * getDotProduct(accelMps2, attitude.axes.left);
     covariance.addVariance(
       SPEED,
-      (ACCEL_NOISE_MPS2 ** 2 + (ACCEL_SCALE_ERROR * forwardMps2) ** 2) * durationS,
+      (ACCEL_NOISE_MPS2 ** 2 + (errorShare * forwardMps2) ** 2 + crosstalkMps2 ** 2) * durationS,
     );
     covariance.addVariance(LAG, LAG_VARIANCE_RATE * durationS);
     if (!this.isTrusted) this.applyAccelPrior(ORDINARY_DRIVING, durationS, forwardMps2);
@@ -122,13 +132,18 @@ export class SpeedFilter {
     this.direction = velocityMps < 0 ? -1 : 1;
   }
 
+  /** The car has started unnoticed, so its acceleration may have been taken for gravity. */
   forgetSpeed(): void {
+    doubtTilt(this.covariance, INITIAL_LEAK_MPS2);
+    this.lastReadingMs = -Infinity;
     this.setVelocity(0, UNKNOWN_SPEED_DEVIATION_MPS);
   }
 
   /** Needs one earlier step. */
   addGpsSpeed(timestampMs: number, { speedMps, source }: GpsSpeed): void {
     const { accelHistory, covariance } = this;
+    const wasTrusted = this.isTrusted;
+    this.lastReadingMs = timestampMs;
     const measuredAtMs = timestampMs - 1000 * this.lagS;
     const delayS = Math.max(0, accelHistory.endMs - measuredAtMs) / 1000;
     const changeSinceMps = this.getAccelMps2(1000 * delayS) * delayS;
@@ -147,10 +162,10 @@ export class SpeedFilter {
     }
 
     // One outlier is the receiver's fault. After that the receiver wins, but moves no tilt until it is seen again.
-    const isGlitch = !this.wasOutlier && this.isTrusted;
+    const isGlitch = !this.wasOutlier && wasTrusted;
     this.wasOutlier = true;
     if (isGlitch) return;
-    if (this.isTrusted && this.checkAccelSteady()) doubtTilt(covariance, innovationMps / OUTLIER_AGE_S);
+    if (wasTrusted && this.checkAccelSteady()) doubtTilt(covariance, innovationMps / OUTLIER_AGE_S);
     this.setVelocity(speedMps + changeSinceMps, Math.sqrt(variance));
   }
 

@@ -16,6 +16,8 @@ const CONFIRMED_STOP_SPEED_MPS = 0.7;
 const STOP_DEVIATION_COUNT = 3;
 /** A steady push, as in a smooth start or stop, is quiet too. */
 const MAX_REST_ACCEL_MPS2 = 0.4;
+/** An unnoticed slope of 20%. */
+const MAX_TILT_ERROR_MPS2 = 2;
 const ACCEL_WINDOW_MS = 500;
 
 /** A closing door shakes a parked car for less than this. */
@@ -29,6 +31,7 @@ export class StandstillDetector {
   /** Exists while the car is at rest. */
   private pullAwayDetector: PullAwayDetector | null = null;
   private previousReading: GpsReading | null = null;
+  private receiverRestStartMs: number | null = null;
 
   constructor(
     private readonly speedFilter: SpeedFilter,
@@ -66,6 +69,7 @@ export class StandstillDetector {
   addReading(reading: GpsReading): boolean {
     const { previousReading } = this;
     this.previousReading = reading;
+    this.receiverRestStartMs = reading.isAtRest ? (this.receiverRestStartMs ?? reading.timestampMs) : null;
     const isWithinLag = reading.timestampMs - this.changedAtMs < MAX_RECEIVER_LAG_MS;
     if (!this.isStationary) return !(reading.isAtRest && isWithinLag);
 
@@ -83,13 +87,22 @@ export class StandstillDetector {
     const { speedMps } = speedFilter;
     const hasJustStarted = timestampMs - this.changedAtMs < MAX_RECEIVER_LAG_MS;
     if (hasJustStarted || !(vibration.isQuiet || reading?.isAtRest)) return false;
-    // Conclusive quiet overrules the inertial estimate, which may have gone wrong and needs the rest to recover.
-    const isInertialOverruled = reading?.speed ? reading.isAtRest : !speedFilter.isTrusted;
-    if (isInertialOverruled && vibration.isQuiet && vibration.isQuietConclusive) return true;
-    if (Math.abs(speedFilter.getAccelMps2(ACCEL_WINDOW_MS)) > MAX_REST_ACCEL_MPS2) return false;
+
+    const accelMps2 = Math.abs(speedFilter.getAccelMps2(ACCEL_WINDOW_MS));
+    if (this.checkInertialOverruled(reading)) return accelMps2 < MAX_TILT_ERROR_MPS2;
+    if (accelMps2 > MAX_REST_ACCEL_MPS2) return false;
     if (reading?.speed) return speedMps < (reading.isAtRest ? CONFIRMED_STOP_SPEED_MPS : STOP_SPEED_MPS);
     const toleranceMps = vibration.isQuietConclusive ? STOP_DEVIATION_COUNT * speedFilter.deviationMps : 0;
     return speedMps < CONFIRMED_STOP_SPEED_MPS + toleranceMps;
+  }
+
+  /** Other evidence can outweigh the inertial speed, which may have gone wrong and needs the rest to recover. */
+  private checkInertialOverruled(reading: GpsReading | null): boolean {
+    const { isQuiet, isQuietConclusive } = this.vibration;
+    if (!reading?.speed) return isQuiet && isQuietConclusive && !this.speedFilter.isTrusted;
+    if (this.receiverRestStartMs === null) return false;
+    const restMs = reading.timestampMs - this.receiverRestStartMs;
+    return isQuiet ? isQuietConclusive || restMs > 0 : restMs >= MAX_RECEIVER_LAG_MS;
   }
 
   private setStationary(isStationary: boolean, timestampMs: number): void {
