@@ -55,7 +55,7 @@ export const MarkRow = memo(function MarkRow({ mark, isSelected, hasSeparator, o
       {hasSeparator && !isSelected && <View style={styles.separator} />}
       <MarkDisc mark={mark} sizeDp={DISC_SIZE_DP} />
       <View style={styles.texts}>
-        <Text variant="headline" numberOfLines={lineCount}>
+        <Text variant="headline" numberOfLines={lineCount} adjustsFontSizeToFit>
           {title}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={lineCount} isTabular>
