@@ -2,7 +2,7 @@ import type { Language } from './Speaker';
 import type { Unsubscribe } from './Subscription';
 
 export interface DetectorReport {
-  /** What runs the model, such as `CPU` or `Core ML`. */
+  /** What runs the model, such as `CPU`. */
   delegateName: string;
   inferenceMs: number;
   /** The image that the model was given: interleaved RGB from 0 to 1, at the model's input size. */

@@ -46,7 +46,10 @@ export interface VideoPlayerProps {
 
 /** Each view fills its parent. */
 export interface NativeViews {
-  /** The open camera session's picture, centred and scaled to cover the view. */
+  /**
+   * The open camera session's picture, centred and scaled to cover the view; empty without a session. Mount it
+   * before the camera opens: on Android, attaching it later restarts the streams.
+   */
   CameraPreview: ComponentType;
   /** Null when this build cannot show a basemap. */
   Basemap: ComponentType<BasemapProps> | null;

@@ -15,9 +15,9 @@ describe.each(PLATFORMS)('on %s', (platform) => {
   });
 
   test('location without precision is approximate', async () => {
-    const { devices } = startPhone(platform, ({ permissions }) => {
+    const { devices } = startPhone(platform, ({ permissions, sensors }) => {
       permissions.answers['android.permission.ACCESS_FINE_LOCATION'] = 'denied';
-      permissions.accuracy = 'reduced';
+      sensors.iosAccuracy = 'reduced';
     });
     expect(await devices.permissions.request('location')).toBe('approximate');
   });

@@ -1,6 +1,6 @@
+import { getForegroundPermissionsAsync } from 'expo-location';
 import { Linking, Platform } from 'react-native';
 import {
-  checkLocationAccuracy,
   checkMultiple,
   PERMISSIONS,
   requestMultiple,
@@ -21,11 +21,16 @@ function getSystemPermissions(name: PermissionName): Permission[] {
   return { location, camera: [ANDROID.CAMERA], motion: [] }[name];
 }
 
+/** react-native-permissions' own check demands a purpose string for a prompt that this app never shows. */
+async function isAccuracyReduced(): Promise<boolean> {
+  return (await getForegroundPermissionsAsync()).ios?.accuracy === 'reduced';
+}
+
 async function getState(name: PermissionName, statuses: Statuses): Promise<PermissionState> {
   const values = Object.values(statuses);
   if (values.every((status) => status === 'granted')) {
     const hasAccuracySetting = name === 'location' && Platform.OS === 'ios';
-    return hasAccuracySetting && (await checkLocationAccuracy()) === 'reduced' ? 'approximate' : 'granted';
+    return hasAccuracySetting && (await isAccuracyReduced()) ? 'approximate' : 'granted';
   }
   if (values.includes('granted')) return 'approximate';
   // The library's `denied` means that the system can still prompt.

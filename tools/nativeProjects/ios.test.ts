@@ -61,7 +61,7 @@ test('Info.plist has exactly these purpose strings', () => {
 });
 
 test('the Podfile compiles exactly these permission handlers', () => {
-  const handlers = "setup_permissions(['Camera', 'LocationAccuracy', 'LocationWhenInUse', 'Motion'])";
+  const handlers = "setup_permissions(['Camera', 'LocationWhenInUse', 'Motion'])";
   expect(readText('ios/Podfile')).toContain(handlers);
 });
 

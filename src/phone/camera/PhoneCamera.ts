@@ -107,8 +107,8 @@ export class PhoneCamera implements Camera {
     cleanups: CleanupStack,
   ): Promise<SetAnalysisRequest | null> {
     try {
-      const model = (this.model ??= await loadModel(this.errorLog));
-      const delegateName = model.delegates.includes('core-ml') ? 'Core ML' : 'CPU';
+      const model = (this.model ??= await loadModel());
+      const delegateName = model.delegates.join(', ') || 'CPU';
       return await startDetector({
         model,
         geometry,

@@ -41,11 +41,9 @@ test('shows the camera’s frame size and field of view', async () => {
 test('shows the detector’s input, delegate and inference time', async () => {
   await openScreen();
   const modelInput = new Float32Array(MODEL_INPUT_LENGTH);
-  act(() =>
-    devices.diagnostics.detectorReports.emit({ delegateName: 'Core ML', inferenceMs: 12.3, modelInput }),
-  );
+  act(() => devices.diagnostics.detectorReports.emit({ delegateName: 'CPU', inferenceMs: 12.3, modelInput }));
   expect(screen.getByTestId('detector-input')).toBeTruthy();
-  expect(screen.getByText('Core ML')).toBeTruthy();
+  expect(screen.getByText('CPU')).toBeTruthy();
   expect(screen.getByText('12 ms')).toBeTruthy();
 });
 

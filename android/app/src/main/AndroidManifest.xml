@@ -22,6 +22,8 @@
   <uses-permission android:name="android.permission.ACTIVITY_RECOGNITION" tools:node="remove" />
   <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
   <uses-permission android:name="android.permission.READ_MEDIA_VISUAL_USER_SELECTED" tools:node="remove" />
+  <!-- The manifest merger implies this for a library without a target SDK, as some LiteRT artifacts are. -->
+  <uses-permission android:name="android.permission.READ_PHONE_STATE" tools:node="remove" />
 
   <uses-feature android:name="android.hardware.location.gps" android:required="true" />
   <uses-feature android:name="android.hardware.sensor.accelerometer" android:required="true" />

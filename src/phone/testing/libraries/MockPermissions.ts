@@ -1,4 +1,4 @@
-import type { LocationAccuracy, Permission, PermissionStatus } from 'react-native-permissions';
+import type { Permission, PermissionStatus } from 'react-native-permissions';
 
 type Statuses = Partial<Record<Permission, PermissionStatus>>;
 
@@ -8,7 +8,6 @@ export class MockPermissions {
   /** The user grants every permission that is not listed here. */
   readonly answers: Statuses = {};
   readonly promptedPermissions: Permission[] = [];
-  accuracy: LocationAccuracy = 'full';
 
   readonly PERMISSIONS = {
     ANDROID: {
@@ -22,7 +21,6 @@ export class MockPermissions {
       MOTION: 'ios.permission.MOTION',
     },
   };
-  readonly checkLocationAccuracy = async (): Promise<LocationAccuracy> => this.accuracy;
   readonly checkMultiple = async (permissions: Permission[]): Promise<Statuses> =>
     Object.fromEntries(permissions.map((permission) => [permission, this.checkStatus(permission)]));
   readonly requestMultiple = async (permissions: Permission[]): Promise<Statuses> => {

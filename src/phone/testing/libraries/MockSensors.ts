@@ -10,6 +10,7 @@ import { addListener } from './addListener';
 export class MockSensors {
   /** How far the phone's wall clock is ahead of the satellite time that stamps fixes. */
   wallClockErrorMs = 0;
+  iosAccuracy: 'full' | 'reduced' = 'full';
 
   readonly Accelerometer = this.createSensor((sample) => {
     const scale = (this.hardware.platform === 'ios' ? -1 : 1) / GRAVITY_MPS2;
@@ -19,6 +20,9 @@ export class MockSensors {
   readonly Gyroscope = this.createSensor((sample) => sample.gyroRadps);
 
   readonly Accuracy = { BestForNavigation: 6 };
+  readonly getForegroundPermissionsAsync = async (): Promise<object> => ({
+    ios: { accuracy: this.iosAccuracy },
+  });
   readonly hasServicesEnabledAsync = jest.fn(async () => true);
   readonly watchPositionAsync = jest.fn(
     async (_: LocationOptions, listener: (location: LocationObject) => void) =>
