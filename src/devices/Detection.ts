@@ -33,7 +33,7 @@ export interface DetectionRequest {
 }
 
 export interface ImageStatistics {
-  /** 0 (black) to 1 (white). */
+  /** Of the picture's upper part, which headlights do not reach: 0 (black) to 1 (white). */
   meanLuminance: number;
   /** Standard deviation of the luminance, 0 to 0.5. */
   contrast: number;

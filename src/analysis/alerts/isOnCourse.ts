@@ -10,6 +10,8 @@ const MIN_TURN_RADIUS_M = 60;
 const MAX_OFFSET_M = 1.4;
 /** Parked cars are passed with little to spare, so one that may be parked must overlap us by half. */
 const MAX_PARKED_OFFSET_M = 0.9;
+/** While the mount's heading is in doubt, the limit narrows by this share of the doubt, down to the above. */
+const OFFSET_SIGMA_SHARE = 0.3;
 /** A vehicle that we close on at this share of our own speed may be parked. */
 const PARKED_CLOSING_RATIO = 0.6;
 
@@ -24,5 +26,6 @@ export function isOnCourse(vehicle: TrackedVehicle, ego: EgoState, lookaheadS: n
   if (mayBeParked && vehicle.isOccluded) return false;
   const laterOffsetM = vehicle.offsetM + vehicle.offsetRateMps * Math.min(lookaheadS, MAX_LOOKAHEAD_S);
   const largestOffsetM = Math.max(Math.abs(vehicle.offsetM), Math.abs(laterOffsetM));
-  return largestOffsetM < (mayBeParked ? MAX_PARKED_OFFSET_M : MAX_OFFSET_M);
+  if (largestOffsetM < MAX_PARKED_OFFSET_M) return true;
+  return !mayBeParked && largestOffsetM < MAX_OFFSET_M - OFFSET_SIGMA_SHARE * vehicle.offsetSigmaM;
 }

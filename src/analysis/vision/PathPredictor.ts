@@ -2,7 +2,9 @@ import type { EgoState } from '../motion/EgoState';
 import { getSmoothingWeight } from '../statistics';
 
 /** Averages out steering corrections, which come about once a second, and still follows a bend. */
-const CURVATURE_TIME_CONSTANT_S = 0.6;
+const YAW_RATE_TIME_CONSTANT_S = 0.6;
+/** Keeping to a straight lane, and a gyroscope's drift, give about this much, so less counts for little. */
+const STRAIGHT_YAW_RATE_RADPS = 0.01;
 /** Below this speed, yaw rate divided by speed is mostly gyroscope noise. */
 const MIN_SPEED_MPS = 5;
 /** Town traffic; stands in when there is no speed. */
@@ -12,14 +14,16 @@ const ARC_DURATION_S = 3;
 
 /** The path that the car is about to drive: an arc from its yaw rate, then straight. Right is positive. */
 export class PathPredictor {
+  private yawRateRadps = 0;
   private curvaturePerM = 0;
   private arcLengthM = 0;
 
   update(ego: EgoState, elapsedS: number): void {
     const speedMps = Math.max(ego.speedMps ?? ASSUMED_SPEED_MPS, MIN_SPEED_MPS);
-    const curvaturePerM = -(ego.yawRateRadps ?? 0) / speedMps;
-    const gain = getSmoothingWeight(elapsedS, CURVATURE_TIME_CONSTANT_S);
-    this.curvaturePerM += gain * (curvaturePerM - this.curvaturePerM);
+    const gain = getSmoothingWeight(elapsedS, YAW_RATE_TIME_CONSTANT_S);
+    this.yawRateRadps += gain * ((ego.yawRateRadps ?? 0) - this.yawRateRadps);
+    const bendShare = this.yawRateRadps ** 2 / (this.yawRateRadps ** 2 + STRAIGHT_YAW_RATE_RADPS ** 2);
+    this.curvaturePerM = (-bendShare * this.yawRateRadps) / speedMps;
     this.arcLengthM = speedMps * ARC_DURATION_S;
   }
 

@@ -61,6 +61,7 @@ export class RoadAnalyzer {
     if (elapsedS < MAX_ELAPSED_S) this.visibilityMonitor.update(frame, elapsedS);
 
     const { lead } = this.leadSelector;
+    const { visibility } = this.visibilityMonitor;
     this.lastObservation = {
       timestampMs: frame.timestampMs,
       lead: lead && {
@@ -68,10 +69,10 @@ export class RoadAnalyzer {
         distanceM: lead.distanceM,
         timeGapS: getTimeGapS(lead, ego),
       },
-      visibility: this.visibilityMonitor.visibility,
+      visibility,
       isFollowingTooClose: this.followingRule.update(lead, ego, elapsedS),
       isScoredCloseFollow: this.scoredFollowingRule.update(lead, ego, elapsedS),
-      isCollisionImminent: this.collisionRule.update(lead, ego, elapsedS),
+      isCollisionImminent: this.collisionRule.update(lead, ego, visibility, elapsedS),
       hasLeadDeparted: this.departureRule.update(lead, ego, elapsedS),
     };
     return this.lastObservation;
@@ -98,9 +99,9 @@ export class RoadAnalyzer {
     if (ego.isMountDisturbed) {
       tracker.clear();
     } else {
-      const { mount, bonnetY, horizonSigmaRad } = calibrator;
+      const { mount, bonnetY } = calibrator;
       const sightings = createSightings(frame, this.geometry, mount, bonnetY).filter((sighting) =>
-        isPlausibleVehicle(sighting, mount.cameraHeightM, horizonSigmaRad),
+        isPlausibleVehicle(sighting, mount),
       );
       tracker.predict(elapsedS, ego);
       tracker.update(sightings, frame.analysedArea, path);

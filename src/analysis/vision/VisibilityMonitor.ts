@@ -6,7 +6,7 @@ import type { Visibility } from './RoadObservation';
 const DARK_LUMINANCE = 0.18;
 /** A road scene has edges even at night or in fog. A covered lens shows little more than sensor noise. */
 const BLOCKED_CONTRAST = 0.02;
-/** A vehicle detected this clearly proves that the camera can see, whatever the picture's statistics. */
+/** A vehicle detected this clearly proves that the lens is not covered. */
 const CLEAR_CONFIDENCE = 0.6;
 /** Outlasts a wiper stroke, a bridge's shadow and the exposure's reaction to it. */
 const TIME_CONSTANT_S = 2.5;
@@ -21,9 +21,9 @@ export class VisibilityMonitor {
   private blockedShare = 0;
 
   update({ image, detections }: DetectionFrame, elapsedS: number): void {
-    const isInDoubt = image !== null && !detections.some(({ confidence }) => confidence >= CLEAR_CONFIDENCE);
-    const isDark = isInDoubt && image.meanLuminance < DARK_LUMINANCE;
-    const isBlocked = isInDoubt && image.contrast < BLOCKED_CONTRAST;
+    const hasClearVehicle = detections.some(({ confidence }) => confidence >= CLEAR_CONFIDENCE);
+    const isDark = image !== null && image.meanLuminance < DARK_LUMINANCE;
+    const isBlocked = image !== null && image.contrast < BLOCKED_CONTRAST && !hasClearVehicle;
     const gain = getSmoothingWeight(elapsedS, TIME_CONSTANT_S);
     this.darkShare += gain * (Number(isDark) - this.darkShare);
     this.blockedShare += gain * (Number(isBlocked) - this.blockedShare);

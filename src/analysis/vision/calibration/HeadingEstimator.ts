@@ -20,7 +20,7 @@ const DRIFT_SIGMA_M = 0.3;
 const DRIFT_SIGMA_MPS = 0.15;
 /** An error in its distance shifts it along the line of sight, by this share of its offset. */
 const OFFSET_SIGMA = 0.2;
-/** Its distance must shrink by this much, and by this share, to give a direction. */
+/** Its distance must change by this much, and by this share, to give a direction. */
 const MIN_BASELINE_M = 6;
 const MIN_BASELINE_RATIO = 0.25;
 /** A lead that stays ahead for this much travel is being followed, about this far off our centre line. */
@@ -28,6 +28,9 @@ const FOLLOWED_TRAVEL_M = 60;
 const FOLLOWED_SIGMA_M = 0.8;
 /** Further away, an error of 3° in the heading makes the next lane's vehicle the lead. */
 const MAX_FOLLOWED_DISTANCE_M = 40;
+const MAX_FOLLOWED_CLOSING_SPEED_MPS = 2;
+/** An overtaker that ends up nearer our path than this may have changed lane. */
+const NEXT_LANE_OFFSET_M = 1.7;
 const MAX_DISTANCE_M = 70;
 /** A flatter box is a vehicle seen from the side, which is not lined up with the road. */
 const MIN_ASPECT_RATIO = 0.7;
@@ -41,7 +44,7 @@ interface Anchor {
 }
 
 /**
- * Learns which way the car travels in the picture. Vehicles that we pass move along lines
+ * Learns which way the car travels in the picture. Vehicles that we pass or that pass us move along lines
  * that point there, and a vehicle that we follow stays near it.
  */
 export class HeadingEstimator {
@@ -86,22 +89,23 @@ export class HeadingEstimator {
         const { nominalDistanceM } = track;
         this.anchors.set(track, { bearingRad, nominalDistanceM, elapsedS: 0, travelledM: 0 });
       } else if (anchor.travelledM >= FOLLOWED_TRAVEL_M) {
-        const isFollowed = track === lead && track.distanceM < MAX_FOLLOWED_DISTANCE_M;
-        if (isFollowed) this.addVote(bearingRad, FOLLOWED_SIGMA_M / track.distanceM);
-        this.anchors.delete(track);
+        if (track === lead && isFollowed(track)) this.addVote(bearingRad, FOLLOWED_SIGMA_M / track.distanceM);
+        anchor.travelledM = 0;
       }
     }
   }
 
-  /** Returns false while we have not gained enough on the vehicle. Overtakers are left out: many cut in. */
+  /** Returns false while the vehicle's distance has not changed enough. */
   private voteOnPassing(track: Track, bearingRad: number, anchor: Anchor): boolean {
     const baselineM = anchor.nominalDistanceM - track.nominalDistanceM;
-    if (baselineM < Math.max(MIN_BASELINE_M, MIN_BASELINE_RATIO * anchor.nominalDistanceM)) return false;
+    if (Math.abs(baselineM) < Math.max(MIN_BASELINE_M, MIN_BASELINE_RATIO * anchor.nominalDistanceM))
+      return false;
     const lateralM =
       anchor.nominalDistanceM * Math.tan(anchor.bearingRad - this.headingRad) -
       track.nominalDistanceM * Math.tan(bearingRad - this.headingRad);
     const driftM = DRIFT_SIGMA_M + DRIFT_SIGMA_MPS * anchor.elapsedS + OFFSET_SIGMA * Math.abs(track.offsetM);
-    this.addVote(this.headingRad + Math.atan(lateralM / baselineM), driftM / baselineM);
+    const isCuttingIn = baselineM < 0 && Math.abs(track.offsetM) < NEXT_LANE_OFFSET_M;
+    if (!isCuttingIn) this.addVote(this.headingRad + Math.atan(lateralM / baselineM), driftM / baselineM);
     return true;
   }
 
@@ -111,6 +115,10 @@ export class HeadingEstimator {
     this.histogram.addVote(headingRad, Math.hypot(sigmaRad, ROAD_SIGMA_RAD), weight, retention);
     this.travelSinceVoteM = 0;
   }
+}
+
+function isFollowed({ distanceM, closingSpeedMps }: Track): boolean {
+  return distanceM < MAX_FOLLOWED_DISTANCE_M && Math.abs(closingSpeedMps) < MAX_FOLLOWED_CLOSING_SPEED_MPS;
 }
 
 function isMeasurable(track: Track): boolean {

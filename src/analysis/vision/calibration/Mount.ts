@@ -4,7 +4,9 @@ import type { Box } from '../../../devices/Detection';
 /** Where the direction of travel lies from the optical axis (right and down are positive), and the height. */
 export interface Mount {
   headingRad: number;
+  headingSigmaRad: number;
   horizonRad: number;
+  horizonSigmaRad: number;
   cameraHeightM: number;
 }
 

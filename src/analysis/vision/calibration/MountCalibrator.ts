@@ -16,9 +16,11 @@ const DEFAULT_CAMERA_HEIGHT_SIGMA = 0.1;
 const KNOWN_CAMERA_HEIGHT_SIGMA = 0.03;
 
 /** How far each source of an angle can be off. A learnt one was stored before the phone was mounted again. */
-const LEARNT_SIGMA_RAD = 0.4 * RADIANS_PER_DEGREE;
+const LEARNT_SIGMA_RAD = 0.3 * RADIANS_PER_DEGREE;
 const MOUNT_CHECK_SIGMA_RAD = 1 * RADIANS_PER_DEGREE;
 const GRAVITY_SIGMA_RAD = 3 * RADIANS_PER_DEGREE;
+/** A phone is aimed along the road by eye. */
+const AIMED_SIGMA_RAD = 3 * RADIANS_PER_DEGREE;
 const UNKNOWN_SIGMA_RAD = 4 * RADIANS_PER_DEGREE;
 /**
  * A stored horizon this far from gravity's belongs to another mounting. Few roads are steeper than the
@@ -45,7 +47,7 @@ export class MountCalibrator {
       ? new GroundPlaneEstimator(calibration.cameraHeightM, KNOWN_CAMERA_HEIGHT_SIGMA)
       : new GroundPlaneEstimator(DEFAULT_CAMERA_HEIGHT_M, DEFAULT_CAMERA_HEIGHT_SIGMA);
     this.groundPlane.resetHorizon(0, UNKNOWN_SIGMA_RAD);
-    this.heading.reset(0, UNKNOWN_SIGMA_RAD);
+    this.heading.reset(0, AIMED_SIGMA_RAD);
     if (!calibration) return;
 
     const { horizonY, headingX } = calibration;
@@ -56,12 +58,9 @@ export class MountCalibrator {
   }
 
   get mount(): Mount {
-    const { horizonRad, cameraHeightM } = this.groundPlane;
-    return { headingRad: this.heading.headingRad, horizonRad, cameraHeightM };
-  }
-
-  get horizonSigmaRad(): number {
-    return this.groundPlane.horizonSigmaRad;
+    const { horizonRad, horizonSigmaRad, cameraHeightM } = this.groundPlane;
+    const { headingRad, sigmaRad: headingSigmaRad } = this.heading;
+    return { headingRad, headingSigmaRad, horizonRad, horizonSigmaRad, cameraHeightM };
   }
 
   getCalibration(): Calibration {
@@ -97,7 +96,7 @@ export class MountCalibrator {
   private addGravityHorizon(horizonRad: number, maxTiltRad: number): void {
     if (Math.abs(horizonRad - this.groundPlane.horizonRad) > maxTiltRad) {
       this.forgetOrientation(horizonRad, GRAVITY_SIGMA_RAD);
-    } else if (this.horizonSigmaRad > GRAVITY_SIGMA_RAD) {
+    } else if (this.groundPlane.horizonSigmaRad > GRAVITY_SIGMA_RAD) {
       this.groundPlane.resetHorizon(horizonRad, GRAVITY_SIGMA_RAD);
     }
   }

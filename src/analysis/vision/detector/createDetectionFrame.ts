@@ -6,11 +6,11 @@ import { measureImage } from './measureImage';
 import { MODEL_INPUT_HEIGHT_PX, MODEL_INPUT_WIDTH_PX } from './modelShape';
 
 /**
- * The model draws small boxes too large and large ones too small. Measured by detecting the same vehicles
+ * The model draws small boxes too large. Measured by detecting the same vehicles
  * at two zoom levels, and against KITTI's labels: true size = gain * (detected size - padding).
  */
-const WIDTH_BIAS = { paddingPx: 3, gain: 1.07 };
-const HEIGHT_BIAS = { paddingPx: 2, gain: 1.05 };
+const WIDTH_BIAS = { paddingPx: 3, gain: 1.04 };
+const HEIGHT_BIAS = { paddingPx: 2, gain: 1.03 };
 
 function convertToFrameBox({ left, top, right, bottom }: Box, crop: CropWindow): Box {
   'worklet';

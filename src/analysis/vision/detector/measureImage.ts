@@ -4,6 +4,8 @@ import { CHANNEL_COUNT, MODEL_INPUT_WIDTH_PX } from './modelShape';
 
 /** About 400 samples, which give the mean to 5% of the contrast. */
 const SAMPLE_STEP_PX = 12;
+/** The share of the rows that lie above the horizon in any crop. */
+const UPPER_SHARE = 0.3;
 
 export function measureImage(modelInput: Float32Array, crop: CropWindow): ImageStatistics {
   'worklet';
@@ -11,6 +13,7 @@ export function measureImage(modelInput: Float32Array, crop: CropWindow): ImageS
   let sampleCount = 0;
   let sum = 0;
   let squaredSum = 0;
+  let upperMean = 0;
   for (let y = 0; y < heightPx; y += SAMPLE_STEP_PX) {
     for (let x = 0; x < widthPx; x += SAMPLE_STEP_PX) {
       const index = (y * MODEL_INPUT_WIDTH_PX + x) * CHANNEL_COUNT;
@@ -23,7 +26,8 @@ export function measureImage(modelInput: Float32Array, crop: CropWindow): ImageS
       sum += luminance;
       squaredSum += luminance * luminance;
     }
+    if (y <= UPPER_SHARE * heightPx) upperMean = sum / sampleCount;
   }
-  const meanLuminance = sum / sampleCount;
-  return { meanLuminance, contrast: Math.sqrt(Math.max(0, squaredSum / sampleCount - meanLuminance ** 2)) };
+  const variance = squaredSum / sampleCount - (sum / sampleCount) ** 2;
+  return { meanLuminance: upperMean, contrast: Math.sqrt(Math.max(0, variance)) };
 }

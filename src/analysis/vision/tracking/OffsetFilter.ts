@@ -33,6 +33,10 @@ export class OffsetFilter {
     this.filter.integrate(OFFSET, RATE, elapsedS);
   }
 
+  shift(offsetM: number): void {
+    this.filter.shift(OFFSET, offsetM);
+  }
+
   update(offsetM: number, distanceM: number): void {
     this.filter.update(OFFSET_JACOBIAN, offsetM - this.offsetM, getMeasurementSigmaM(distanceM));
   }

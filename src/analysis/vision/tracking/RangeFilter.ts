@@ -50,6 +50,10 @@ export class RangeFilter {
     return this.filter.getValue(ACCELERATION);
   }
 
+  get jitter(): number {
+    return this.jitterEstimator.jitter;
+  }
+
   /** False while the latest distance disagrees with the motion so far. */
   get isConsistent(): boolean {
     return this.outlierCount === 0;
@@ -68,7 +72,7 @@ export class RangeFilter {
   update(distanceM: number, usualJitter: number, sinceUpdateS: number): void {
     this.jitterEstimator.addDistance(distanceM, sinceUpdateS);
     const factor = ++this.updateCount < INITIAL_UPDATE_COUNT ? INITIAL_JITTER_FACTOR : 1;
-    const jitter = factor * Math.max(usualJitter, this.jitterEstimator.jitter);
+    const jitter = factor * Math.max(usualJitter, this.jitter);
     const innovationM = distanceM - this.filter.getValue(DISTANCE);
     if (this.filter.update(DISTANCE_JACOBIAN, innovationM, jitter * this.distanceM, OUTLIER_SIGMAS)) {
       this.outlierCount = 0;

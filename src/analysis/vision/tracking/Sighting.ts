@@ -2,12 +2,16 @@ import type { CameraGeometry } from '../../../devices/Camera';
 import type { Box, Detection, DetectionFrame } from '../../../devices/Detection';
 import { type Mount, rectifyBox } from '../calibration/Mount';
 import { MODEL_INPUT_WIDTH_PX } from '../detector/modelShape';
+import { MAX_SCALED_FOCAL_LENGTH_PX } from '../getScaledSizes';
 
 /** A box that runs out of the picture ends within this many pixels of the detector's input from its edge. */
 const EDGE_MARGIN_PX = 5;
 /** A car's bonnet hides the road nearer than about this, whether or not its line was set. */
 const BONNET_SHADOW_M = 6.5;
 
+/** The model merges smaller vehicles with their neighbours, so they are left to the narrowest view. */
+const MIN_WIDE_VIEW_SIZE_PX = 18;
+const WIDE_VIEW_PIXEL_SLOPE = 1.1 / MAX_SCALED_FOCAL_LENGTH_PX;
 /** Neighbouring boxes overlap by less than this share of a width through their jitter alone. */
 const OCCLUDED_WIDTH_SHARE = 0.12;
 /** A nearer vehicle meets the road lower in the picture, by this share of the hidden one's height or more. */
@@ -26,6 +30,8 @@ export interface Sighting extends Detection {
   isOccluded: boolean;
   /** The slope that one pixel of the detector's input spans; 0 when the boxes did not come from an image. */
   pixelSlope: number;
+  /** The estimate that `slopes` rests on. */
+  mount: Mount;
 }
 
 export function isWidthCut(sighting: Sighting): boolean {
@@ -62,6 +68,8 @@ export function createSightings(
   const marginPx = EDGE_MARGIN_PX * Math.max(1, pixelSlope * geometry.focalLengthPx);
   const marginX = marginPx / geometry.widthPx;
   const marginY = marginPx / geometry.heightPx;
+  const isWideView = pixelSlope > WIDE_VIEW_PIXEL_SLOPE;
+  const minSize = isWideView ? MIN_WIDE_VIEW_SIZE_PX * pixelSlope : 0;
   return frame.detections
     .filter(hasArea)
     .map(({ box, vehicleClass, confidence }) => {
@@ -79,7 +87,13 @@ export function createSightings(
           slopes.bottom >= mount.cameraHeightM / BONNET_SHADOW_M,
         isOccluded: frame.detections.some((other) => isOccludedBy(box, other)),
         pixelSlope,
+        mount,
       };
     })
-    .filter(({ slopes }) => slopes.right > slopes.left && slopes.bottom > slopes.top);
+    .filter(
+      ({ slopes }) =>
+        slopes.right > slopes.left &&
+        slopes.bottom > slopes.top &&
+        Math.max(slopes.right - slopes.left, slopes.bottom - slopes.top) > minSize,
+    );
 }

@@ -64,12 +64,20 @@ export class Track implements TrackedVehicle {
     return this.range.rateSigmaMps * this.size.scale;
   }
 
+  get jitter(): number {
+    return this.range.jitter;
+  }
+
   get accelerationMps2(): number {
     return this.range.accelerationMps2 * this.size.scale;
   }
 
   get offsetM(): number {
     return this.offset.offsetM;
+  }
+
+  get offsetSigmaM(): number {
+    return this.sighting.mount.headingSigmaRad * this.distanceM;
   }
 
   get offsetRateMps(): number {
@@ -128,6 +136,8 @@ export class Track implements TrackedVehicle {
     const previous = this.sighting.box;
     const movementX = (sighting.box.left + sighting.box.right - previous.left - previous.right) / 2;
     this.boxVelocityXPerS += BOX_VELOCITY_GAIN * (movementX / this.unseenS - this.boxVelocityXPerS);
+    // A better estimate of the heading moves the offset, but is no motion of the vehicle.
+    this.offset.shift((this.sighting.mount.headingRad - sighting.mount.headingRad) * this.distanceM);
     this.sighting = sighting;
     this.sightingCount++;
     if (sighting.isOccluded) this.sinceOcclusionS = 0;

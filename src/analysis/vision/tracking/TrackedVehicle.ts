@@ -8,10 +8,14 @@ export interface TrackedVehicle {
   /** Positive while the distance shrinks. */
   readonly closingSpeedMps: number;
   readonly closingSpeedSigmaMps: number;
+  /** How much its measured distance jumps from frame to frame, relative to the distance. */
+  readonly jitter: number;
   /** Over the road when our own acceleration is known, otherwise relative to us. */
   readonly accelerationMps2: number;
   /** From our predicted path to the vehicle's centre; right is positive. */
   readonly offsetM: number;
+  /** How far off `offsetM` can be through the error in the mount's heading. */
+  readonly offsetSigmaM: number;
   readonly offsetRateMps: number;
   /** True when it has been detected often, recently and confidently enough to alert on. */
   readonly isReliable: boolean;

@@ -13,8 +13,10 @@ const CLASS_SIZES: Record<VehicleClass, { logScale: number; sigma: number }> = {
   motorcycle: { logScale: -0.57, sigma: 0.2 },
 };
 /** Saloons and hatchbacks are flatter than this. Taller outlines are kei cars, vans, lorries or riders. */
-const ORDINARY_ASPECT_RATIO = 0.95;
+const ORDINARY_ASPECT_RATIO = 0.93;
 const SIGMA_PER_ASPECT_RATIO = 0.8;
+/** In Japan most outlines of this shape are kei cars, 6% smaller than their box suggests on average. */
+const KEI_SHAPE = { aspectRatio: 1.15, halfRange: 0.17, logScale: -0.06 };
 const MAX_SIGMA = 0.35;
 /** Hills and bends change a box's shape over seconds; a vehicle's class does not change. */
 const ASPECT_RATIO_SIGHTING_COUNT = 30;
@@ -48,6 +50,10 @@ export class VehicleSize {
   /** The true distance over the nominal distance. */
   get scale(): number {
     const deviation = clamp(this.deviation, -MAX_DEVIATION_SIGMAS, MAX_DEVIATION_SIGMAS);
-    return Math.exp(this.classLogScale + this.sigma * deviation);
+    const keiShare = Math.max(
+      0,
+      1 - Math.abs(this.aspectRatio - KEI_SHAPE.aspectRatio) / KEI_SHAPE.halfRange,
+    );
+    return Math.exp(this.classLogScale + keiShare * KEI_SHAPE.logScale + this.sigma * deviation);
   }
 }

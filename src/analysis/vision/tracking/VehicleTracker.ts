@@ -1,6 +1,6 @@
 import type { Box } from '../../../devices/Detection';
 import type { EgoState } from '../../motion/EgoState';
-import { clipBox, getArea, getIntersectionArea } from '../boxGeometry';
+import { clipBox, getArea, getIntersectionArea, getIntersectionOverUnion } from '../boxGeometry';
 import { isStopped } from '../isStopped';
 import type { PathPredictor } from '../PathPredictor';
 import type { Sighting } from './Sighting';
@@ -26,6 +26,12 @@ const STATIONARY_TIMEOUT_S = 2.5;
 const MAX_SHIFT_X = 0.8;
 const MAX_SHIFT_Y = 1;
 const MAX_LOG_GROWTH = 0.35;
+/** A weak box may well be false, so it must fit closely. */
+const WEAK_BOX_MAX_COST = 0.6;
+/** Confirmed tracks match first, so that a stray duplicate cannot take their sightings. */
+const UNCONFIRMED_COST = 0.5;
+/** An unseen track whose box coincides with a seen one's is a second track on the same vehicle. */
+const DUPLICATE_MIN_IOU = 0.5;
 
 /** Under 1 when the two boxes can be the same vehicle. */
 function getMatchCost(predicted: Box, seen: Box): number {
@@ -76,8 +82,9 @@ export class VehicleTracker {
       if (predicted.right <= predicted.left || predicted.bottom <= predicted.top) continue;
       unmatched.forEach((sighting) => {
         const cost = getMatchCost(predicted, sighting.box);
-        // A confirmed track goes first, so that a stray duplicate cannot take its sightings.
-        if (cost < 1) pairs.push({ track, sighting, cost: track.isConfirmed ? cost : cost + 1 / 2 });
+        const maxCost = sighting.confidence < NEW_TRACK_MIN_CONFIDENCE ? WEAK_BOX_MAX_COST : 1;
+        if (cost < maxCost)
+          pairs.push({ track, sighting, cost: cost + (track.isConfirmed ? 0 : UNCONFIRMED_COST) });
       });
     }
     for (const { track, sighting } of pairs.sort((a, b) => a.cost - b.cost)) {
@@ -87,6 +94,18 @@ export class VehicleTracker {
     unmatched.forEach((sighting) => {
       if (this.canStartTrack(sighting)) this.startTrack(sighting, path);
     });
+    this.tracks = this.tracks.filter((track) => !this.isDuplicate(track));
+  }
+
+  private isDuplicate(track: Track): boolean {
+    if (track.unseenS === 0) return false;
+    const box = track.getPredictedBox();
+    return this.tracks.some(
+      (other) =>
+        other.unseenS === 0 &&
+        other.isConfirmed &&
+        getIntersectionOverUnion(other.sighting.box, box) > DUPLICATE_MIN_IOU,
+    );
   }
 
   private canStartTrack({ box, confidence }: Sighting): boolean {

@@ -15,7 +15,7 @@ const LENGTH_RATIO = 2;
 const SIDE_SIGMA = 0.5;
 
 /** In a picture, a vehicle's outline is drawn by its wheels and roof, which lie ahead of its bumper. */
-const OUTLINE_INSET_M = 0.5;
+const OUTLINE_INSET_M = 0.7;
 
 /** Repeatability of a box's size: 0.6% under 8 m and 2.3% beyond 25 m, plus about an input pixel. */
 const JITTER_PER_M = 0.001;
