@@ -20,7 +20,8 @@ export class ErrorCovariance {
   /** Forgets what was known of `state`, its correlations included. */
   resetState(state: number, standardDeviation: number): void {
     const { matrix, size } = this;
-    for (let other = 0; other < size; other++) matrix[state * size + other] = matrix[other * size + state] = 0;
+    for (let other = 0; other < size; other++)
+      matrix[state * size + other] = matrix[other * size + state] = 0;
     this.addVariance(state, standardDeviation * standardDeviation);
   }
 

@@ -25,7 +25,7 @@ export class Odometer {
     if (this.previous) {
       this.leg.addInterval((timestampMs - this.previous.timestampMs) / 1000, this.previous.speed, speed);
     }
-    this.previous = { timestampMs, speed };
+    this.previous = { timestampMs, speed: speed ?? this.previous?.speed ?? null };
   }
 
   /** Call it after `addSpeed` for the same fix. */

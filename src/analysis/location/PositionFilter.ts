@@ -17,12 +17,15 @@ const MIN_NOISE_M = 1;
 /** Beyond the filter's own uncertainty, no manoeuvre takes a car this far from its predicted position. */
 const JUMP_MARGIN_M = 15;
 const JUMP_DEVIATION_COUNT = 3;
+/** The uncertainty grows during a jump, but a fix further away than this has not come back from it. */
+const MAX_RETURN_OFFSET_M = 100;
 
 /** A constant-velocity Kalman filter. East and north have the same uncertainty, so they share a covariance. */
 export class PositionFilter {
   position: Coordinates;
   private velocity = { eastMps: 0, northMps: 0 };
   private timestampMs: number;
+  private isInJump = false;
   private readonly covariance: ErrorCovariance;
 
   constructor(fix: LocationFix, scatterM: number) {
@@ -46,7 +49,10 @@ export class PositionFilter {
     const noiseM = getNoiseM(fix, scatterM);
     const { eastM, northM } = getOffset(this.position, fix);
     const deviationM = Math.hypot(this.covariance.getStandardDeviation(POSITION), noiseM);
-    if (Math.hypot(eastM, northM) > JUMP_MARGIN_M + JUMP_DEVIATION_COUNT * deviationM) return false;
+    const limitM = JUMP_MARGIN_M + JUMP_DEVIATION_COUNT * deviationM;
+    this.isInJump =
+      Math.hypot(eastM, northM) > (this.isInJump ? Math.min(limitM, MAX_RETURN_OFFSET_M) : limitM);
+    if (this.isInJump) return false;
 
     const [positionGain = 0, velocityGain = 0] = this.covariance.update(POSITION_JACOBIAN, noiseM ** 2);
     this.position = addOffset(this.position, { eastM: positionGain * eastM, northM: positionGain * northM });

@@ -5,6 +5,8 @@ import { PositionFilter } from './PositionFilter';
 const CONFIRMATION_FIX_COUNT = 3;
 /** After this long without a fix the prediction is too loose to expose a jump, so the track is confirmed anew. */
 const OUTAGE_MS = 5000;
+/** A first fix followed by this much silence came from a cache, while the receiver searched for satellites. */
+const COLD_START_MS = 15_000;
 /** A reflection lasts seconds. Fixes that disagree with the track for longer are right, and the track is wrong. */
 const MAX_JUMP_DURATION_MS = 10_000;
 
@@ -18,6 +20,7 @@ export class RouteTracker {
   private filter: PositionFilter | null = null;
   private previousFix: LocationFix | null = null;
   private unconfirmedFixes: LocationFix[] = [];
+  private fixCount = 0;
   private isConfirmed = false;
   private jumpStartMs: number | null = null;
 
@@ -30,7 +33,9 @@ export class RouteTracker {
     const previousFix = this.previousFix ?? fix;
     const speedChangeMps = fix.speedMps === null ? 0 : fix.speedMps - (previousFix.speedMps ?? fix.speedMps);
     this.previousFix = fix;
-    if (fix.timestampMs - previousFix.timestampMs > OUTAGE_MS) this.isConfirmed = false;
+    const gapMs = fix.timestampMs - previousFix.timestampMs;
+    if (gapMs > OUTAGE_MS) this.isConfirmed = false;
+    if (++this.fixCount === 2 && gapMs > COLD_START_MS) this.filter = null;
 
     if (!this.filter?.addFix(fix, scatterM, speedChangeMps)) {
       this.jumpStartMs ??= fix.timestampMs;

@@ -5,7 +5,7 @@ import type { MotionStep } from './MotionSampler';
 import type { VectorHistory } from './VectorHistory';
 import { getCrossProduct, getDotProduct } from './vectors';
 
-export const MIN_DURATION_MS = 300;
+const MIN_DURATION_MS = 300;
 /** A strong manoeuvre shows in the shortest mean; under heavy vibration a weak one needs the longest. */
 export const MAX_WINDOW_MS = 2000;
 const WINDOWS_MS = [MIN_DURATION_MS, 600, 1100, MAX_WINDOW_MS];
@@ -26,8 +26,10 @@ const VIBRATION_PER_EXCESS = 2;
 export class AxisSignal {
   private readonly vibrationG: number;
   private readonly stepMs: number;
+  private readonly startMs: number;
+  private readonly endMs: number;
 
-  /** @param steps The consecutive steps within `MAX_WINDOW_MS / 2` of the moment. */
+  /** @param steps Consecutive steps within `MAX_WINDOW_MS / 2` of the moment. Nothing outside them is used. */
   constructor(
     private readonly history: VectorHistory,
     private readonly direction: Vector3,
@@ -35,6 +37,8 @@ export class AxisSignal {
     steps: readonly MotionStep[],
   ) {
     this.stepMs = 1000 * getMean(steps.map(({ durationS }) => durationS));
+    this.startMs = (steps[0]?.timestampMs ?? NaN) - this.stepMs;
+    this.endMs = steps.at(-1)?.timestampMs ?? NaN;
     const crossAxisG = Math.hypot(
       getVibrationG(steps, up),
       getVibrationG(steps, getCrossProduct(up, direction)),
@@ -58,7 +62,12 @@ export class AxisSignal {
   checkSustained(centreMs: number, thresholdG: number): boolean {
     const slotThresholdG = thresholdG - SLOT_DEVIATION_COUNT * this.vibrationG;
     let overThresholdMs = 0;
-    for (let startMs = centreMs - MIN_DURATION_MS; startMs < centreMs + MIN_DURATION_MS; startMs += SLOT_MS) {
+    const endMs = Math.min(this.endMs, centreMs + MIN_DURATION_MS);
+    for (
+      let startMs = Math.max(this.startMs, centreMs - MIN_DURATION_MS);
+      startMs < endMs;
+      startMs += SLOT_MS
+    ) {
       if (this.getMeanG(startMs, SLOT_MS) >= slotThresholdG) overThresholdMs += SLOT_MS;
     }
     return overThresholdMs >= MIN_DURATION_MS;
@@ -69,7 +78,11 @@ export class AxisSignal {
   }
 
   private getMeanG(startMs: number, durationMs: number): number {
-    return getDotProduct(this.history.getMean(startMs, startMs + durationMs), this.direction) / GRAVITY_MPS2;
+    const mean = this.history.getMean(
+      Math.max(this.startMs, startMs),
+      Math.min(this.endMs, startMs + durationMs),
+    );
+    return getDotProduct(mean, this.direction) / GRAVITY_MPS2;
   }
 }
 

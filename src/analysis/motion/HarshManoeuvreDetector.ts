@@ -1,20 +1,12 @@
 import type { Vector3 } from '../../devices/MotionSensor';
 import { GRAVITY_MPS2 } from '../units';
 import { getLevelAxes, type Attitude } from './Attitude';
-import { AxisSignal, MAX_WINDOW_MS, MIN_DURATION_MS } from './AxisSignal';
+import { AxisSignal, MAX_WINDOW_MS } from './AxisSignal';
 import type { Manoeuvre } from './EgoEvents';
 import { HarshEpisode, type StepContext } from './HarshEpisode';
 import type { MotionStep } from './MotionSampler';
 import type { VectorHistory } from './VectorHistory';
-import {
-  addScaled,
-  getDotProduct,
-  getHorizontalPart,
-  getLength,
-  normalizeVector,
-  scaleVector,
-  subtractVectors,
-} from './vectors';
+import { addScaled, getDotProduct, normalizeVector, scaleVector, subtractVectors } from './vectors';
 
 const HARD_ACCEL = { type: 'hardAccel', thresholdG: 0.35, minSpeedKmh: null } as const;
 const HARD_BRAKE = { type: 'hardBrake', thresholdG: 0.4, minSpeedKmh: null } as const;
@@ -25,6 +17,9 @@ const JUDGEMENT_DELAY_MS = 3000;
 const CANDIDATE_SHARE = 0.7;
 /** Tyres cannot give more: it is a collision or a pothole. */
 const MAX_TYRE_ACCEL_MPS2 = 1.5 * GRAVITY_MPS2;
+
+/** The steps on each side of a shock hold its beginning and its end. */
+const SHOCK_MARGIN_MS = 150;
 
 interface StepRecord {
   step: MotionStep;
@@ -101,14 +96,21 @@ export class HarshManoeuvreDetector {
     const stepG = getDotProduct(step.accelMps2, direction) / GRAVITY_MPS2;
     if (!episode.isOpen && stepG < CANDIDATE_SHARE * episode.rule.thresholdG) return;
 
-    const steps = this.recentSteps.filter(
-      ({ timestampMs }) => Math.abs(timestampMs - step.timestampMs) <= MAX_WINDOW_MS / 2,
-    );
-    const isNearShock = steps.some(
-      ({ timestampMs, accelMps2 }) =>
-        Math.abs(timestampMs - step.timestampMs) <= MIN_DURATION_MS &&
-        getLength(getHorizontalPart(accelMps2, up)) > MAX_TYRE_ACCEL_MPS2,
-    );
-    if (!isNearShock) episode.addStep(step, context, new AxisSignal(this.history, direction, up, steps));
+    const steps = this.listStepsAround(step.timestampMs, up);
+    if (steps.includes(step))
+      episode.addStep(step, context, new AxisSignal(this.history, direction, up, steps));
+  }
+
+  /** The steps within half a window of `centreMs`, stopping short of any shock. */
+  private listStepsAround(centreMs: number, up: Vector3): MotionStep[] {
+    let startMs = centreMs - MAX_WINDOW_MS / 2;
+    let endMs = centreMs + MAX_WINDOW_MS / 2;
+    for (const { timestampMs, accelMps2 } of this.recentSteps) {
+      const horizontalSquared = getDotProduct(accelMps2, accelMps2) - getDotProduct(accelMps2, up) ** 2;
+      if (horizontalSquared < MAX_TYRE_ACCEL_MPS2 ** 2) continue;
+      if (timestampMs <= centreMs) startMs = Math.max(startMs, timestampMs + SHOCK_MARGIN_MS);
+      else endMs = Math.min(endMs, timestampMs - SHOCK_MARGIN_MS);
+    }
+    return this.recentSteps.filter(({ timestampMs }) => timestampMs >= startMs && timestampMs <= endMs);
   }
 }

@@ -50,7 +50,7 @@ export class MountMonitor {
 
   constructor(private readonly sampler: MotionSampler) {}
 
-  /** Returns the time from which the phone may have been moving, or null while it is fixed. */
+  /** Returns the time from which the phone may have been moving (-Infinity if unknown), or null while it is fixed. */
   detectMovement(step: MotionStep, up: Vector3): number | null {
     this.ageS += step.durationS;
     const weight = Math.max(
@@ -63,12 +63,12 @@ export class MountMonitor {
     if (this.ageS > CONVERGENCE_S)
       this.gravityMps2 += weight * (getDotProduct(step.accelMps2, up) - this.gravityMps2);
 
-    if (step.gyroRadps && (this.checkQuickTilt(step) || this.checkSwivel(up))) {
+    const isOffLevel =
+      getAngleRad(up, usualUp) > MAX_SLOW_TILT_RAD || getCameraElevationRad(up) > MAX_ELEVATION_RAD;
+    if (isOffLevel || (step.gyroRadps && (this.checkQuickTilt(step) || this.checkSwivel(up)))) {
       return step.timestampMs - QUICK_TILT_MS - DIRECTION_WINDOW_MS;
     }
-    const isSagging =
-      getAngleRad(up, usualUp) > MAX_SLOW_TILT_RAD || getCameraElevationRad(up) > MAX_ELEVATION_RAD;
-    return isSagging || this.checkSteadyTilt(step, up, usualUp) ? -Infinity : null;
+    return this.checkSteadyTilt(step, up, usualUp) ? -Infinity : null;
   }
 
   private checkQuickTilt({ timestampMs, gyroNoiseRad2ps }: MotionStep): boolean {

@@ -47,7 +47,8 @@ const MAX_STEADY_RANGE_MPS2 = 2;
 const OUTLIER_AGE_S = 3;
 /** At town speed, a larger error changes a time gap by over 15%. */
 const MAX_TRUSTED_DEVIATION_MPS = 2;
-const UNKNOWN_SPEED_DEVIATION_MPS = 15;
+/** So large that the next reading sets the speed and nothing else. */
+const UNKNOWN_SPEED_DEVIATION_MPS = 100;
 const REST_SPEED_DEVIATION_MPS = 0.1;
 const REST_WINDOW_MS = 500;
 /** Nobody reverses faster. */
@@ -152,21 +153,20 @@ export class SpeedFilter {
 
     const jacobian = [delayS, 0, 1, -accelThenMps2];
     const variance = SPEED_DEVIATION_MPS[source] ** 2 + (LAG_SPREAD_S * accelThenMps2) ** 2;
-    const innovationMps = this.direction * speedMps - (this.velocityMps - changeSinceMps);
-    const limitMps =
-      OUTLIER_DEVIATION_COUNT * Math.sqrt(covariance.getPredictionVariance(jacobian) + variance);
-    if (Math.abs(innovationMps) <= limitMps) {
-      this.wasOutlier = false;
-      this.applyCorrection(covariance.update(jacobian, variance), innovationMps);
-      return;
-    }
-
-    // One outlier is the receiver's fault. After that the receiver wins, but moves no tilt until it is seen again.
-    const isGlitch = !this.wasOutlier && wasTrusted;
-    this.wasOutlier = true;
+    const predictedMps = this.velocityMps - changeSinceMps;
+    const errorMps = Math.abs(this.direction * speedMps - predictedMps);
+    const deviationMps = Math.sqrt(covariance.getPredictionVariance(jacobian) + variance);
+    const isOutlier = errorMps > OUTLIER_DEVIATION_COUNT * deviationMps;
+    const isGlitch = isOutlier && wasTrusted && !this.wasOutlier;
+    this.wasOutlier = isOutlier;
     if (isGlitch) return;
-    if (wasTrusted && this.checkAccelSteady()) doubtTilt(covariance, innovationMps / OUTLIER_AGE_S);
-    this.setVelocity(speedMps + changeSinceMps, Math.sqrt(variance));
+
+    // A second outlier is no glitch: the receiver's speed replaces ours, and its next readings may move the tilt.
+    if (isOutlier) {
+      if (wasTrusted && this.checkAccelSteady()) doubtTilt(covariance, errorMps / OUTLIER_AGE_S);
+      this.setVelocity(this.velocityMps, UNKNOWN_SPEED_DEVIATION_MPS);
+    }
+    this.applyCorrection(covariance.update(jacobian, variance), this.direction * speedMps - predictedMps);
   }
 
   private checkAccelSteady(): boolean {

@@ -16,6 +16,8 @@ const CONFIRMED_STOP_SPEED_MPS = 0.7;
 const STOP_DEVIATION_COUNT = 3;
 /** A steady push, as in a smooth start or stop, is quiet too. */
 const MAX_REST_ACCEL_MPS2 = 0.4;
+/** The last metres of a smooth stop can be quiet for this long. */
+const MAX_QUIET_BRAKING_MS = 4000;
 /** An unnoticed slope of 20%. */
 const MAX_TILT_ERROR_MPS2 = 2;
 const ACCEL_WINDOW_MS = 500;
@@ -98,8 +100,9 @@ export class StandstillDetector {
 
   /** Other evidence can outweigh the inertial speed, which may have gone wrong and needs the rest to recover. */
   private checkInertialOverruled(reading: GpsReading | null): boolean {
-    const { isQuiet, isQuietConclusive } = this.vibration;
-    if (!reading?.speed) return isQuiet && isQuietConclusive && !this.speedFilter.isTrusted;
+    const { isQuiet, isQuietConclusive, quietMs } = this.vibration;
+    if (!reading?.speed)
+      return quietMs > MAX_QUIET_BRAKING_MS && isQuietConclusive && !this.speedFilter.isTrusted;
     if (this.receiverRestStartMs === null) return false;
     const restMs = reading.timestampMs - this.receiverRestStartMs;
     return isQuiet ? isQuietConclusive || restMs > 0 : restMs >= MAX_RECEIVER_LAG_MS;

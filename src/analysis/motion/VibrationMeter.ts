@@ -19,10 +19,15 @@ const MAX_CRUISE_QUIET_SHARE = 0.2;
 
 /** Measures whether the phone is as still as in a car at rest, and learns whether that proves anything. */
 export class VibrationMeter {
-  isQuiet = false;
+  /** For how long the phone has been quiet; 0 while it is not. */
+  quietMs = 0;
   private readonly steps: MotionStep[] = [];
   private movingMps2 = INITIAL_MOVING_MPS2;
   private cruiseQuietShare = 0;
+
+  get isQuiet(): boolean {
+    return this.quietMs > 0;
+  }
 
   /** False on a road so smooth, or in a mount so soft, that driving feels like rest. */
   get isQuietConclusive(): boolean {
@@ -36,16 +41,17 @@ export class VibrationMeter {
     while (step.timestampMs - (steps[1] ?? step).timestampMs >= WINDOW_MS) steps.shift();
     if (step.timestampMs - (steps[0] ?? step).timestampMs < WINDOW_MS) return;
     const vibrationMps2 = Math.sqrt(Math.max(0, getVariance(steps)));
-    this.isQuiet = vibrationMps2 < QUIET_SHARE * this.movingMps2;
+    const isQuiet = vibrationMps2 < QUIET_SHARE * this.movingMps2;
+    this.quietMs = isQuiet ? Math.max(WINDOW_MS, this.quietMs + 1000 * step.durationS) : 0;
 
-    const isCruising = speedMps === null ? !this.isQuiet : speedMps >= MIN_CRUISE_SPEED_MPS;
+    const isCruising = speedMps === null ? !isQuiet : speedMps >= MIN_CRUISE_SPEED_MPS;
     if (!isCruising) return;
     const factor = Math.exp(
       (Math.sign(vibrationMps2 - this.movingMps2) * step.durationS) / MOVING_TIME_CONSTANT_S,
     );
     this.movingMps2 = clamp(factor * this.movingMps2, MOVING_RANGE_MPS2.min, MOVING_RANGE_MPS2.max);
     const weight = getSmoothingWeight(step.durationS, CRUISE_TIME_CONSTANT_S);
-    this.cruiseQuietShare += weight * (Number(this.isQuiet) - this.cruiseQuietShare);
+    this.cruiseQuietShare += weight * (Number(isQuiet) - this.cruiseQuietShare);
   }
 }
 
