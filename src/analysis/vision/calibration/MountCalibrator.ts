@@ -23,11 +23,11 @@ const GRAVITY_SIGMA_RAD = 3 * RADIANS_PER_DEGREE;
 const AIMED_SIGMA_RAD = 3 * RADIANS_PER_DEGREE;
 const UNKNOWN_SIGMA_RAD = 4 * RADIANS_PER_DEGREE;
 /**
- * A stored horizon this far from gravity's belongs to another mounting. Few roads are steeper than the
- * first; the second adds brisk acceleration, which an accelerometer cannot tell from tilt.
+ * A horizon this far from gravity's, for this long and with no vehicle to vouch for it, belongs to another
+ * mounting. Few roads are as steep, and no car accelerates as hard for as long.
  */
-const MAX_STOPPED_TILT_RAD = 5 * RADIANS_PER_DEGREE;
-const MAX_MOVING_TILT_RAD = 15 * RADIANS_PER_DEGREE;
+const MAX_TILT_RAD = 8 * RADIANS_PER_DEGREE;
+const MAX_TILTED_S = 3;
 /** The heading is stored only once it is known to this. */
 const STORED_HEADING_SIGMA_RAD = 1 * RADIANS_PER_DEGREE;
 
@@ -37,6 +37,7 @@ export class MountCalibrator {
   private readonly groundPlane: GroundPlaneEstimator;
   private readonly heading = new HeadingEstimator();
   private hasUsedGravity = false;
+  private tiltedS = 0;
 
   constructor(
     private readonly geometry: CameraGeometry,
@@ -76,14 +77,13 @@ export class MountCalibrator {
 
   /** Call before each frame's sightings are rectified. */
   addEgoState(ego: EgoState): void {
+    const gravityHorizonRad = getGravityHorizonRad(ego);
     if (ego.isMountDisturbed) {
       this.forgetOrientation(this.groundPlane.horizonRad, UNKNOWN_SIGMA_RAD);
       this.hasUsedGravity = false;
-    } else if (!this.hasUsedGravity && ego.upDirection && Number.isFinite(ego.upDirection.z)) {
+    } else if (gravityHorizonRad !== null && !this.hasUsedGravity) {
       this.hasUsedGravity = true;
-      // The camera looks along -Z, and the horizon falls in the picture as the camera tilts up.
-      const horizonRad = Math.asin(clamp(-ego.upDirection.z, -1, 1));
-      this.addGravityHorizon(horizonRad, isStopped(ego) ? MAX_STOPPED_TILT_RAD : MAX_MOVING_TILT_RAD);
+      if (this.groundPlane.horizonSigmaRad > GRAVITY_SIGMA_RAD) this.adoptHorizon(gravityHorizonRad);
     }
   }
 
@@ -91,19 +91,27 @@ export class MountCalibrator {
     const travelledM = isStopped(ego) ? 0 : (ego.speedMps ?? ASSUMED_SPEED_MPS) * elapsedS;
     this.groundPlane.update(tracks, travelledM);
     this.heading.update(tracks, lead, ego, elapsedS, travelledM);
+
+    const gravityHorizonRad = getGravityHorizonRad(ego) ?? this.groundPlane.horizonRad;
+    const isTilted = Math.abs(gravityHorizonRad - this.groundPlane.horizonRad) > MAX_TILT_RAD;
+    this.tiltedS = isTilted && !tracks.some((track) => track.isReliable) ? this.tiltedS + elapsedS : 0;
+    if (this.tiltedS > MAX_TILTED_S) this.adoptHorizon(gravityHorizonRad);
   }
 
-  private addGravityHorizon(horizonRad: number, maxTiltRad: number): void {
-    if (Math.abs(horizonRad - this.groundPlane.horizonRad) > maxTiltRad) {
-      this.forgetOrientation(horizonRad, GRAVITY_SIGMA_RAD);
-    } else if (this.groundPlane.horizonSigmaRad > GRAVITY_SIGMA_RAD) {
-      this.groundPlane.resetHorizon(horizonRad, GRAVITY_SIGMA_RAD);
-    }
+  /** The uncertainty spans the old horizon too, so that the first vehicle decides between the two. */
+  private adoptHorizon(horizonRad: number): void {
+    const changeRad = Math.abs(horizonRad - this.groundPlane.horizonRad);
+    this.forgetOrientation(horizonRad, Math.max(GRAVITY_SIGMA_RAD, changeRad / 2));
   }
 
   private forgetOrientation(horizonRad: number, horizonSigmaRad: number): void {
     this.groundPlane.resetHorizon(horizonRad, horizonSigmaRad);
-    this.heading.reset(this.heading.headingRad, UNKNOWN_SIGMA_RAD);
+    this.heading.reset(this.heading.headingRad, AIMED_SIGMA_RAD);
     this.bonnetY = 1;
   }
+}
+
+/** The camera looks along -Z, and the horizon falls in the picture as the camera tilts up. */
+function getGravityHorizonRad({ upDirection }: EgoState): number | null {
+  return upDirection && Math.asin(clamp(-upDirection.z, -1, 1));
 }

@@ -7,7 +7,9 @@ import { MAX_SCALED_FOCAL_LENGTH_PX } from '../getScaledSizes';
 /** A box that runs out of the picture ends within this many pixels of the detector's input from its edge. */
 const EDGE_MARGIN_PX = 5;
 /** A car's bonnet hides the road nearer than about this, whether or not its line was set. */
-const BONNET_SHADOW_M = 6.5;
+const BONNET_SHADOW_M = 7;
+/** A horizon that is set too high makes every vehicle look that near, and could then never be corrected. */
+const HORIZON_SIGMAS = 2;
 
 /** The model merges smaller vehicles with their neighbours, so they are left to the narrowest view. */
 const MIN_WIDE_VIEW_SIZE_PX = 18;
@@ -68,6 +70,7 @@ export function createSightings(
   const marginPx = EDGE_MARGIN_PX * Math.max(1, pixelSlope * geometry.focalLengthPx);
   const marginX = marginPx / geometry.widthPx;
   const marginY = marginPx / geometry.heightPx;
+  const bonnetSlope = mount.cameraHeightM / BONNET_SHADOW_M + HORIZON_SIGMAS * mount.horizonSigmaRad;
   const isWideView = pixelSlope > WIDE_VIEW_PIXEL_SLOPE;
   const minSize = isWideView ? MIN_WIDE_VIEW_SIZE_PX * pixelSlope : 0;
   return frame.detections
@@ -82,9 +85,7 @@ export function createSightings(
         isLeftCut: box.left <= area.left + marginX,
         isRightCut: box.right >= area.right - marginX,
         isTopCut: box.top <= area.top + marginY,
-        isBottomCut:
-          box.bottom >= Math.min(area.bottom, bonnetY) - marginY ||
-          slopes.bottom >= mount.cameraHeightM / BONNET_SHADOW_M,
+        isBottomCut: box.bottom >= Math.min(area.bottom, bonnetY) - marginY || slopes.bottom >= bonnetSlope,
         isOccluded: frame.detections.some((other) => isOccludedBy(box, other)),
         pixelSlope,
         mount,

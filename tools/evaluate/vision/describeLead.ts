@@ -1,0 +1,56 @@
+import { getMean, getMedian } from '../../../src/analysis/statistics';
+import type { Result } from '../Evaluation';
+import type { RecordingRun } from './runRecording';
+import { type LeadScore, mergeLeadScores, scoreLead } from './scoreLead';
+
+/** Limits as fractions. A figure without one is only reported. */
+export interface LeadTargets {
+  maxDistanceM: number;
+  minRecall?: number;
+  maxMedianError?: number;
+  maxMeanError?: number;
+  maxP90Error?: number;
+}
+
+function getP90(values: number[]): number {
+  return [...values].sort((a, b) => a - b)[Math.ceil(0.9 * values.length) - 1] ?? NaN;
+}
+
+export function formatPercent(fraction: number): string {
+  return Number.isNaN(fraction) ? '-' : `${(100 * fraction).toFixed(1)}%`;
+}
+
+/** Recall and distance error over all the frames of `runs`. */
+export function describeLead(subject: string, runs: RecordingRun[], targets: LeadTargets): Result[] {
+  const scoreRuns = (source: 'report' | 'baseline'): LeadScore =>
+    mergeLeadScores(runs.map((run) => scoreLead(run.truth, run[source].leadSamples, targets.maxDistanceM)));
+  const score = scoreRuns('report');
+  const baselineScore = scoreRuns('baseline');
+
+  const describeError = (name: string, summarise: (errors: number[]) => number, limit?: number): Result => ({
+    subject,
+    metric: `Distance error, ${name}`,
+    measured: formatPercent(summarise(score.errors)),
+    baseline: formatPercent(summarise(baselineScore.errors)),
+    ...(limit && {
+      target: { description: `at most ${formatPercent(limit)}`, isMet: summarise(score.errors) <= limit },
+    }),
+  });
+
+  const { minRecall } = targets;
+  const recall = score.errors.length / score.frameCount;
+  return [
+    {
+      subject,
+      metric: `Lead recall within ${targets.maxDistanceM} m`,
+      measured: formatPercent(recall),
+      baseline: formatPercent(baselineScore.errors.length / baselineScore.frameCount),
+      ...(minRecall && {
+        target: { description: `at least ${formatPercent(minRecall)}`, isMet: recall >= minRecall },
+      }),
+    },
+    describeError('median', getMedian, targets.maxMedianError),
+    describeError('mean', getMean, targets.maxMeanError),
+    describeError('p90', getP90, targets.maxP90Error),
+  ];
+}
