@@ -15,6 +15,7 @@ import { RADIUS, SIZE, SPACING } from '../../theme/metrics';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { joinFigures } from './joinFigures';
 import { RouteThumbnail, THUMBNAIL_SIZE_DP } from './RouteThumbnail';
 import { getScoreBand } from './score/getScoreBand';
 import { UNKNOWN_VALUE } from './Stat';
@@ -51,7 +52,7 @@ export function TripRow({
     hasDistance && `${formatKilometres(distanceM)} km`,
     durationS > 0 && formatDuration(durationS, language),
   ];
-  const subtitle = [time, ...figures].filter(Boolean).join(' · ');
+  const subtitle = joinFigures([time, ...figures]);
   const stateStatus = state === 'finished' ? null : messages.statuses[state];
   const status = isDamaged ? messages.statuses.damaged : stateStatus;
   const missingScore = !isDamaged && distanceM < MIN_DIAGNOSIS_DISTANCE_M ? messages.tooShort : null;

@@ -19,11 +19,11 @@ export const clipMessages = defineMessages(
     partial: 'Partly recorded',
     problems: {
       saving: { title: 'Saving this clip…', message: 'It can be played in a moment.' },
-      failed: { title: 'No video was saved', message: 'The time, place and readings were kept.' },
-      missing: { title: 'The video file is missing', message: 'The time, place and readings were kept.' },
+      failed: { title: 'No video was saved', message: 'Time, place and readings were kept.' },
+      missing: { title: 'The video file is missing', message: 'Time, place and readings were kept.' },
       unplayable: {
         title: 'This video cannot be played',
-        message: 'The file was kept. You can still export it.',
+        message: 'You can still export or share the file.',
       },
     },
     notFoundTitle: 'Clip not found',
@@ -34,7 +34,7 @@ export const clipMessages = defineMessages(
     exportFailed: 'The clip could not be exported. It was kept; check your free storage and try again.',
     openSettings: 'Open settings',
     share: 'Share',
-    shareTitle: 'Share with your insurer or the police',
+    shareTitle: 'For your insurer or the police',
     shareVideo: 'Share video',
     shareDetails: 'Share details as text',
     shareFailed: 'No app could take it. The clip was kept.',

@@ -47,7 +47,7 @@ export const diagnosisMessages = defineMessages(
     disclaimer: 'Rough guidance only, not an official rating of skill.',
     tooShortTitle: 'Trip too short for diagnosis',
     tooShortMessage: 'Drive 1 km or more to get a score.',
-    noFixMessage: 'No distance could be measured without a GPS signal.',
+    noFixMessage: 'No distance could be measured.',
     unavailableTitle: 'No diagnosis',
     unavailableMessage: 'The score of this trip is not available.',
   },

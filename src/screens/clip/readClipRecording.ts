@@ -6,7 +6,7 @@ import type { Storage } from '../../storage/openStorage';
 import type { Clip, TraceSample } from '../../storage/recordSchemas';
 import { formatIso } from '../../storage/Timeline';
 
-/** The route continues this long on both sides of the clip, so that the map shows where the car came from. */
+/** Fixes on both sides of the clip give the positions at its first and last frame. */
 const ROUTE_CONTEXT_MS = 5_000;
 
 /** `timeMs` counts from the clip's start, as the playhead does. */

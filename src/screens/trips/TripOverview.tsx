@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../app/ServicesContext';
 import { Text } from '../../components/Text';
+import { joinFigures } from '../../components/trip/joinFigures';
 import { Note } from '../../components/trip/Note';
 import { formatDate, formatLongDay } from '../../i18n/dateFormatters';
 import { tripMessages } from '../../i18n/messages/tripMessages';
@@ -48,7 +49,7 @@ export function TripOverview({ trip, widthDp, ...selection }: TripOverviewProps)
             {timeRange ? formatTitle(timeRange.startEpochMs) : messages.damagedTitle}
           </Text>
           <Text variant="callout" color="textSecondary">
-            {figures.filter(Boolean).join(' · ')}
+            {joinFigures(figures)}
           </Text>
         </View>
         {diagnosis && <ScoreButton trip={trip} diagnosis={diagnosis} />}

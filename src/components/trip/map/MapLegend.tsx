@@ -6,7 +6,7 @@ import { mapMessages } from '../../../i18n/messages/mapMessages';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useMessages } from '../../../i18n/useMessages';
 import { createStyles } from '../../../theme/createStyles';
-import { RADIUS, SPACING } from '../../../theme/metrics';
+import { SPACING } from '../../../theme/metrics';
 import { Icon } from '../../Icon';
 import { Text } from '../../Text';
 import { getScale } from './getScale';
@@ -55,12 +55,6 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: SPACING.md,
-    // The ground colour keeps the text readable where the route passes under it.
-    margin: -6,
-    padding: 6,
-    paddingTop: 2,
-    borderRadius: RADIUS.segment,
-    backgroundColor: colors.mapLand,
     pointerEvents: 'none',
   },
   scaleLabel: { width: 72 },

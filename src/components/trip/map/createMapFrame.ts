@@ -6,7 +6,7 @@ import type { MapFrame } from './MapContent';
 /** Room for a pin on the edge of the route, and for the scale bar underneath. */
 const MARGINS: Insets = { top: 22, right: 44, bottom: 50, left: 44 };
 
-const MAX_BOTTOM_MARGIN_FRACTION = 0.3;
+const MAX_BOTTOM_MARGIN_FRACTION = 0.36;
 
 /** Null when there is no position to show. */
 export function createMapFrame(fitTo: Coordinates[], size: Size, insets: Insets): MapFrame | null {

@@ -18,7 +18,7 @@ import { layoutMapMarks, type PlacedMark, placeMarks } from './layoutMapMarks';
 import { listCoordinateRows } from './listCoordinateRows';
 import { ROUTE_END_SIZE_DP, RouteEnd } from './RouteEnd';
 
-const SIZES_DP = { dot: 11, pin: 33, selected: 42 };
+const SIZES_DP = { dot: 14, pin: 33, selected: 42 };
 
 interface TripMapProps extends MarkSelection {
   trip: Trip;
@@ -64,7 +64,7 @@ function FramedTripMap({
   }
 
   const mapPins = [
-    ...dots.filter(isUnselected).map((dot) => createPin(dot, SIZES_DP.dot, 'accent')),
+    ...dots.filter(isUnselected).map((dot) => createPin(dot, SIZES_DP.dot, 'surface')),
     ...ends.map((position, index) => {
       const type = index === 0 ? 'start' : 'end';
       return { id: type, position, sizeDp: ROUTE_END_SIZE_DP, content: <RouteEnd type={type} /> };

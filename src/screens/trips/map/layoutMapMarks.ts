@@ -9,8 +9,8 @@ import type { TripMark } from '../marks/TripMark';
 const AREA_PER_PIN_SIDE_DP = 72;
 const MIN_PIN_CAPACITY = 6;
 const MAX_PIN_CAPACITY = 12;
-/** A closer dot would only cover its neighbour, and each one is a native marker on the basemap. */
-const MIN_DOT_SPACING_DP = 18;
+/** A closer dot would hide the route between them, and each one is a native marker on the basemap. */
+const MIN_DOT_SPACING_DP = 26;
 
 export interface PlacedMark {
   mark: TripMark;
