@@ -22,7 +22,7 @@ function listJobs(): EvaluationJob[] {
     (name) => filters.length === 0 || filters.some((filter) => name.includes(filter)),
   );
   if (matches.length > 0) return matches.map((name) => ({ name, dataDirectory }));
-  throw new Error(`No evaluation matches ${filters.join(' or ')}. The names are ${names.join(', ')}.`);
+  throw new Error(`No evaluation matches ${filters.join(' or ')}. The names are ${names.join('; ')}.`);
 }
 
 async function main(): Promise<void> {
