@@ -64,9 +64,11 @@ export class GpsSpeedResolver {
   private checkMotionContinues(meanSpeedMps: number, elapsedS: number): boolean {
     if (meanSpeedMps < CLEAR_MOTION_SPEED_MPS) return false;
     if (this.isZeroFalse && this.fixWindow.scatterM > MAX_STEP_SCATTER_M) return true;
-    const stepShare = (this.fixWindow.getStepSpeedMps() ?? 0) / meanSpeedMps;
+    const stepSpeedMps = this.fixWindow.getStepSpeedMps() ?? 0;
     const isAbruptDrop = this.previousSpeedMps > MAX_REPORTED_DECELERATION_MPS2 * elapsedS;
-    return stepShare > (isAbruptDrop || this.isZeroFalse ? MIN_ADVANCE_SHARE : MIN_STEADY_SHARE);
+    return isAbruptDrop || this.isZeroFalse
+      ? stepSpeedMps > MIN_ADVANCE_SHARE * this.previousSpeedMps
+      : stepSpeedMps > MIN_STEADY_SHARE * meanSpeedMps;
   }
 
   /** Returns true while `reportedMps` is stuck above what the positions show. */

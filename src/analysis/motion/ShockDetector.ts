@@ -141,8 +141,11 @@ export class ShockDetector {
     const impactChangeMps = (getLength(impactMean) * IMPACT_WINDOW_MS) / 1000;
     if (candidate.isOverThreshold && impactChangeMps >= IMPACT_VELOCITY_CHANGE_MPS) return 'impact';
 
-    const minorMean = subtractVectors(history.getRecentMean(MINOR_WINDOW_MS), candidate.baselineMps2);
-    const minorChangeMps = (getLength(getHorizontalPart(minorMean, up)) * MINOR_WINDOW_MS) / 1000;
+    // Neither braking that continues through a jolt, nor braking that ends with one, is a velocity change of its own.
+    const minorMean = getHorizontalPart(history.getRecentMean(MINOR_WINDOW_MS), up);
+    const baselineMean = getHorizontalPart(candidate.baselineMps2, up);
+    const minorMps2 = Math.min(getLength(minorMean), getLength(subtractVectors(minorMean, baselineMean)));
+    const minorChangeMps = (minorMps2 * MINOR_WINDOW_MS) / 1000;
     return candidate.isOverMinorThreshold && minorChangeMps >= MINOR_VELOCITY_CHANGE_MPS
       ? 'minorImpact'
       : null;

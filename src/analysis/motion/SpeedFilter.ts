@@ -27,9 +27,10 @@ const MAX_LAG_S = 2.5;
 const LAG_VARIANCE_RATE = 0.03 ** 2;
 /** 6 s of steps: the longest lag plus the age of a late fix. */
 const HISTORY_CAPACITY = 64;
-const SPEED_DEVIATION_MPS = { receiver: 0.4, positions: 2 };
-/** The receiver's smoothing is not a pure delay; it differs from one by about this. */
-const LAG_SPREAD_S = 0.3;
+/** About twice the error of one reading, because consecutive readings share their errors. */
+const SPEED_DEVIATION_MPS = { receiver: 0.6, positions: 2 };
+/** The receiver's smoothing is not quite a pure delay, and a value that it repeats may be a second older. */
+const LAG_SPREAD_S = { fresh: 0.3, repeated: 1 };
 const ACCEL_NOISE_MPS2 = 0.1;
 /**
  * The share of an acceleration that the body's pitch and the mount's flex can misplace. It is large in a hard
@@ -43,8 +44,8 @@ const OUTLIER_DEVIATION_COUNT = 3;
 /** A tilt error is a steady false acceleration: over these seconds it varies by less than a manoeuvre does. */
 const STEADY_SECOND_COUNT = 5;
 const MAX_STEADY_RANGE_MPS2 = 2;
-/** An outlier is the error of about this many seconds. */
-const OUTLIER_AGE_S = 3;
+/** An outlier is the error that has built up over about this many seconds. */
+const OUTLIER_AGE_S = 6;
 /** At town speed, a larger error changes a time gap by over 15%. */
 const MAX_TRUSTED_DEVIATION_MPS = 2;
 /** So large that the next reading sets the speed and nothing else. */
@@ -77,6 +78,7 @@ export class SpeedFilter {
   private direction = 1;
   private wasOutlier = false;
   private lastReadingMs = -Infinity;
+  private lastReadingMps: number | null = null;
 
   constructor(private readonly attitude: Attitude) {}
 
@@ -134,8 +136,12 @@ export class SpeedFilter {
   }
 
   /** The car has started unnoticed, so its acceleration may have been taken for gravity. */
-  forgetSpeed(): void {
+  catchUpWithReceiver(): void {
     doubtTilt(this.covariance, INITIAL_LEAK_MPS2);
+    this.forgetSpeed();
+  }
+
+  forgetSpeed(): void {
     this.lastReadingMs = -Infinity;
     this.setVelocity(0, UNKNOWN_SPEED_DEVIATION_MPS);
   }
@@ -151,8 +157,10 @@ export class SpeedFilter {
     const accelThenMps2 = accelHistory.getMean(measuredAtMs - 500, measuredAtMs + 500).x - this.totalLeakMps2;
     if (speedMps > MAX_REVERSE_SPEED_MPS || this.velocityMps > 0) this.direction = 1;
 
+    const lagSpreadS = LAG_SPREAD_S[speedMps === this.lastReadingMps ? 'repeated' : 'fresh'];
+    this.lastReadingMps = speedMps;
     const jacobian = [delayS, 0, 1, -accelThenMps2];
-    const variance = SPEED_DEVIATION_MPS[source] ** 2 + (LAG_SPREAD_S * accelThenMps2) ** 2;
+    const variance = SPEED_DEVIATION_MPS[source] ** 2 + (lagSpreadS * accelThenMps2) ** 2;
     const predictedMps = this.velocityMps - changeSinceMps;
     const errorMps = Math.abs(this.direction * speedMps - predictedMps);
     const deviationMps = Math.sqrt(covariance.getPredictionVariance(jacobian) + variance);

@@ -79,7 +79,7 @@ export class StandstillDetector {
     const isStillFalling = isWithinLag && speedMps < (previousReading?.speed?.speedMps ?? 0);
     const isSustained = previousReading?.isAtRest === false || speedMps >= CERTAIN_MOTION_SPEED_MPS;
     if (reading.isAtRest || isStillFalling || !isSustained) return false;
-    this.speedFilter.forgetSpeed();
+    this.speedFilter.catchUpWithReceiver();
     this.setStationary(false, reading.timestampMs);
     return true;
   }
