@@ -5,8 +5,6 @@ import { loadMp4Source, type PacketSource } from './PacketSource';
 import { SimulatedVideoRecorder } from './SimulatedVideoRecorder';
 import { createTestVideo, decodeFrames } from './testing/testVideo';
 
-jest.setTimeout(60_000);
-
 const FILE_PATH = 'segment.mp4';
 let source: PacketSource;
 let sourceHashes: string[];

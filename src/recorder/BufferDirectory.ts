@@ -1,7 +1,7 @@
 import type { FileStore } from '../devices/FileStore';
 import type { Storage } from '../storage/openStorage';
 import type { Clip, ClipCause } from '../storage/recordSchemas';
-import { getBufferDirectory } from '../storage/storageLayout';
+import { getBufferDirectory, getClipVideoPath } from '../storage/storageLayout';
 import { createSavingClip, type TimeRange } from './clipWindow';
 
 const SEGMENT_NAME = /^(\d+)\.mp4$/;
@@ -85,8 +85,18 @@ export class BufferDirectory {
   deleteTemporaryFiles(): void {
     // A damaged record may be the only reference to a kept segment.
     if (this.storage.clips.hasDamagedClip(this.tripId)) return;
+    // When this fails the directory stays, so that the next launch tries again.
+    if (!this.listAbandonedVideoPaths().every((path) => this.deletePath(path))) return;
     for (const path of this.listTemporaryPaths()) this.deletePath(path);
     if (this.files.listNames(this.path).length === 0) this.deletePath(this.path);
+  }
+
+  /** Where a clip that was not cut in the end may have left part of a file. */
+  private listAbandonedVideoPaths(): string[] {
+    return this.storage.clips
+      .listForTrip(this.tripId)
+      .filter((clip) => clip.state === 'failed' || clip.filePath !== getClipVideoPath(clip.id))
+      .map((clip) => getClipVideoPath(clip.id));
   }
 
   private listTemporaryPaths(): string[] {

@@ -155,6 +155,17 @@ describe('when storage fails', () => {
     expect(harness.files.getFilePaths()).toEqual([clip.filePath]);
   });
 
+  test('part of a video that could not be deleted at once is deleted when the trip ends', async () => {
+    const harness = new RecorderHarness(source);
+    harness.files.beforeWrite = (path) => {
+      if (path.startsWith('clips') && harness.files.getSizeBytes(path)) throw new Error('I/O error.');
+    };
+    const clip = await harness.recordClipAt(15_000);
+    harness.files.beforeWrite = null;
+    await harness.finish();
+    expect(harness.files.getFilePaths()).toEqual([clip.filePath]);
+  });
+
   test('a record that cannot be written is reported once, and stored when storage recovers', async () => {
     const harness = new RecorderHarness(source);
     harness.keyValues.writeError = new Error('I/O error.');

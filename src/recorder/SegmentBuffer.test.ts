@@ -185,12 +185,12 @@ describe('the watchdog', () => {
 
   test('stops a recording that starts after its timeout', async () => {
     const stop = jest.fn();
-    let resolveStart!: (recording: VideoRecording) => void;
+    const startResolvers: ((recording: VideoRecording) => void)[] = [];
     const harness = await attachAtTwoSeconds({
-      startRecording: () => new Promise((resolve) => (resolveStart = resolve)),
+      startRecording: () => new Promise((resolve) => startResolvers.push(resolve)),
     });
     await harness.clock.advanceTo(7_500);
-    resolveStart({ startTimestampMs: 7_500, stop });
+    startResolvers[0]!({ startTimestampMs: 7_500, stop });
     await harness.clock.advanceBy(0);
     expect(stop).toHaveBeenCalledTimes(1);
   });

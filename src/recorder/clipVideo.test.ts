@@ -10,8 +10,6 @@ import type { Clip } from '../storage/recordSchemas';
 import { createByteSource, listBoxes } from './mp4/mp4Boxes';
 import { RecorderHarness } from './testing/RecorderHarness';
 
-jest.setTimeout(120_000);
-
 const FRAME_MS = 100;
 /** A cut after a reference frame also drops the B-frames that precede it in time. */
 const END_TOLERANCE_MS = 3 * FRAME_MS;

@@ -5,8 +5,6 @@ import { captureKills, cloneDisk, createDisk, dumpDisk, type Disk } from '../sto
 import { buildEvent, storeCompleteTrip } from '../storage/testing/recordBuilders';
 import { RecorderHarness, relaunch, TRIP_ID } from './testing/RecorderHarness';
 
-jest.setTimeout(60_000);
-
 const FRAME_MS = 100;
 let video: Uint8Array;
 let source: PacketSource;

@@ -48,10 +48,6 @@ export class Route {
     return this.rows.offsets.length;
   }
 
-  getLastPoint(): RoutePoint | null {
-    return this.pointCount === 0 ? null : this.decodePoint(this.pointCount - 1);
-  }
-
   /** Every point from `startAt` to `endAt`, both included. */
   getPointsBetween(startAt: string, endAt: string): RoutePoint[] {
     const startIndex = this.findFirstIndexFrom(Date.parse(startAt));
