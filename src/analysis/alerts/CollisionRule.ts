@@ -33,10 +33,17 @@ const MIN_CLOSING_SPEED_MPS = 2.5;
 /** The closing speed must exceed its own uncertainty this many times. */
 const MIN_CLOSING_SIGMAS = 3;
 /** Our speed reads low by up to this while we accelerate, as GPS lags. */
-const SPEED_LAG_MPS = 1.5;
+const SPEED_LAG_MPS = 1;
 /** The threat must last beyond one frame, and the alert outlasts a missed one. */
 const ONSET_DELAY_S = 0.05;
 const RELEASE_DELAY_S = 0.4;
+/** On a winding street, parked cars sweep across our predicted path in less time than this. */
+const COURSE_ONSET_DELAY_S = 0.5;
+const COURSE_RELEASE_DELAY_S = 0.15;
+
+function getTimeToReachS({ distanceM, closingSpeedMps }: TrackedVehicle): number {
+  return distanceM / Math.max(closingSpeedMps, MIN_CLOSING_SPEED_MPS);
+}
 
 function describeApproach(lead: TrackedVehicle, ego: EgoState, visibility: Visibility): Approach {
   const decelerationMps2 = -RANGE_LAG_FACTOR * lead.accelerationMps2;
@@ -77,17 +84,23 @@ function isThreat(lead: TrackedVehicle | null, ego: EgoState, visibility: Visibi
   return (
     advanceApproach(approach, maxTimeS).gapM <= 0 &&
     getRequiredDecelerationMps2(advanceApproach(approach, REACTION_TIME_S)) >= HARD_BRAKING_MPS2 &&
-    !isStoppingShort(lead, ego, approach) &&
-    isOnCourse(lead, ego, approach.gapM / closingSpeedMps)
+    !isStoppingShort(lead, ego, approach)
   );
 }
 
 /** Detects an approach that only prompt, hard braking can end safely. It needs no GPS. */
 export class CollisionRule {
   private readonly imminence = new Debouncer(ONSET_DELAY_S, RELEASE_DELAY_S);
+  private readonly course = new Debouncer(COURSE_ONSET_DELAY_S, COURSE_RELEASE_DELAY_S);
+  private leadId: number | undefined;
 
   /** Returns true on every frame on which a collision is imminent. */
   update(lead: TrackedVehicle | null, ego: EgoState, visibility: Visibility, elapsedS: number): boolean {
-    return this.imminence.update(isThreat(lead, ego, visibility), elapsedS) && !ego.isMountDisturbed;
+    if (lead?.id !== this.leadId) this.course.reset();
+    this.leadId = lead?.id;
+    const isOnCourseNow = lead !== null && isOnCourse(lead, ego, getTimeToReachS(lead));
+    const isSteadilyOnCourse = this.course.update(isOnCourseNow, elapsedS) && isOnCourseNow;
+    const isImminent = isSteadilyOnCourse && isThreat(lead, ego, visibility);
+    return this.imminence.update(isImminent, elapsedS) && !ego.isMountDisturbed;
   }
 }

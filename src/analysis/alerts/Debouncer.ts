@@ -8,6 +8,11 @@ export class Debouncer {
     private readonly releaseDelayS: number,
   ) {}
 
+  reset(): void {
+    this.isActive = false;
+    this.contradictedS = null;
+  }
+
   update(condition: boolean, elapsedS: number): boolean {
     if (condition === this.isActive) {
       this.contradictedS = null;

@@ -1,11 +1,9 @@
 import type { EgoState } from '../motion/EgoState';
-import { ASSUMED_SPEED_MPS } from '../vision/PathPredictor';
+import { ASSUMED_SPEED_MPS, MIN_BEND_RADIUS_M } from '../vision/PathPredictor';
 import type { TrackedVehicle } from '../vision/tracking/TrackedVehicle';
 
 /** Sideways motion is too noisy, and changes too soon, to extrapolate further. */
 const MAX_LOOKAHEAD_S = 1.5;
-/** A tighter turn is a junction or a swerve: it ends within seconds, so its arc predicts nothing. */
-const MIN_TURN_RADIUS_M = 60;
 /** Two cars overlap when their centres are under 1.7 m apart. This leaves room for error. */
 const MAX_OFFSET_M = 1.4;
 /** Parked cars are passed with little to spare, so one that may be parked must overlap us by half. */
@@ -18,7 +16,7 @@ const PARKED_CLOSING_RATIO = 0.6;
 /** True when the vehicle is on our path, and still will be in `lookaheadS`. */
 export function isOnCourse(vehicle: TrackedVehicle, ego: EgoState, lookaheadS: number): boolean {
   const speedMps = ego.speedMps ?? ASSUMED_SPEED_MPS;
-  if (Math.abs(ego.yawRateRadps ?? 0) * MIN_TURN_RADIUS_M > speedMps) return false;
+  if (Math.abs(ego.yawRateRadps ?? 0) * MIN_BEND_RADIUS_M > speedMps) return false;
 
   const mayBeParked =
     vehicle.closingSpeedMps + vehicle.closingSpeedSigmaMps > PARKED_CLOSING_RATIO * (ego.speedMps ?? 0);

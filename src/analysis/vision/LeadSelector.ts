@@ -1,4 +1,5 @@
 import type { EgoState } from '../motion/EgoState';
+import type { PathPredictor } from './PathPredictor';
 import { isWidthCut } from './tracking/Sighting';
 import type { Track } from './tracking/Track';
 
@@ -47,9 +48,9 @@ export class LeadSelector {
   /** The nearest vehicle on the path, confirmed or not: where the detector should look next. */
   candidate: Track | null = null;
 
-  update(tracks: Track[], ego: EgoState): void {
+  update(tracks: Track[], ego: EgoState, path: PathPredictor): void {
     const inPath = tracks
-      .filter((track) => this.isInPath(track) && !isOncoming(track, ego))
+      .filter((track) => this.isInPath(track, path) && !isOncoming(track, ego))
       .sort((a, b) => a.distanceM - b.distanceM);
     const hasLead = this.lead !== null && inPath.includes(this.lead);
     const contenders = inPath.filter(
@@ -59,9 +60,10 @@ export class LeadSelector {
     this.lead = contenders.find((track) => track === this.lead || canBecomeLead(track)) ?? null;
   }
 
-  private isInPath(track: Track): boolean {
+  private isInPath(track: Track, path: PathPredictor): boolean {
     if (track.distanceM > MAX_DISTANCE_M) return false;
-    if (track !== this.lead) return track.unseenS === 0 && isEnteringPath(track);
+    if (track !== this.lead)
+      return track.unseenS === 0 && track.distanceM < path.rangeM && isEnteringPath(track);
     return Math.abs(track.offsetM) < EXIT_OFFSET_M + EXIT_OFFSET_PER_M * track.distanceM;
   }
 }

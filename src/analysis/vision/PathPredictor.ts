@@ -6,11 +6,14 @@ const YAW_RATE_TIME_CONSTANT_S = 0.6;
 /** Keeping to a straight lane, and a gyroscope's drift, give about this much, so less counts for little. */
 const STRAIGHT_YAW_RATE_RADPS = 0.01;
 /** Below this speed, yaw rate divided by speed is mostly gyroscope noise. */
-const MIN_SPEED_MPS = 5;
+const MIN_SPEED_MPS = 3;
 /** Town traffic; stands in when there is no speed. */
 export const ASSUMED_SPEED_MPS = 12;
 /** The steering of this moment says little about the road beyond this much travel. */
 const ARC_DURATION_S = 3;
+const MIN_ARC_LENGTH_M = 15;
+/** A tighter turn is a junction or a swerve: it ends within seconds, and nothing says where the path leads then. */
+export const MIN_BEND_RADIUS_M = 60;
 
 /** The path that the car is about to drive: an arc from its yaw rate, then straight. Right is positive. */
 export class PathPredictor {
@@ -24,7 +27,12 @@ export class PathPredictor {
     this.yawRateRadps += gain * ((ego.yawRateRadps ?? 0) - this.yawRateRadps);
     const bendShare = this.yawRateRadps ** 2 / (this.yawRateRadps ** 2 + STRAIGHT_YAW_RATE_RADPS ** 2);
     this.curvaturePerM = (-bendShare * this.yawRateRadps) / speedMps;
-    this.arcLengthM = speedMps * ARC_DURATION_S;
+    this.arcLengthM = Math.max(MIN_ARC_LENGTH_M, speedMps * ARC_DURATION_S);
+  }
+
+  /** How far ahead the path is known. */
+  get rangeM(): number {
+    return Math.abs(this.curvaturePerM) * MIN_BEND_RADIUS_M > 1 ? this.arcLengthM : Infinity;
   }
 
   getHeadingRad(distanceM: number): number {

@@ -107,6 +107,6 @@ export class RoadAnalyzer {
       tracker.update(sightings, frame.analysedArea, path);
       calibrator.addTracks(tracker.tracks, this.leadSelector.lead, ego, elapsedS);
     }
-    this.leadSelector.update(tracker.tracks, ego);
+    this.leadSelector.update(tracker.tracks, ego, path);
   }
 }
