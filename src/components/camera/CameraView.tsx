@@ -14,13 +14,9 @@ interface CameraViewProps {
   renderOverlay(view: Size, frame: FrameLayout | null): ReactNode;
 }
 
-const Picture = memo(function Picture(layout: FrameLayout): ReactElement {
+const Picture = memo(function Picture(): ReactElement {
   const { CameraPreview } = useServices().devices.views;
-  return (
-    <View aria-hidden style={[{ position: 'absolute' }, layout]}>
-      <CameraPreview />
-    </View>
-  );
+  return <CameraPreview />;
 });
 
 /** The live picture in a rounded view that fills the space left, with marks aligned to it. */
@@ -30,7 +26,10 @@ export function CameraView({ geometry, framing, renderOverlay }: CameraViewProps
   const frame = view && geometry && getFrameLayout(view, geometry, framing);
   return (
     <View testID="camera-view" style={styles.view} onLayout={(event) => setView(event.nativeEvent.layout)}>
-      {frame && <Picture {...frame} />}
+      {/* Mounted before the camera opens: on Android, a preview that attaches later restarts the camera. */}
+      <View aria-hidden style={frame ? [styles.picture, frame] : styles.hiddenPicture}>
+        <Picture />
+      </View>
       <View style={StyleSheet.absoluteFill}>{renderOverlay(view ?? { width: 0, height: 0 }, frame)}</View>
     </View>
   );
@@ -38,4 +37,6 @@ export function CameraView({ geometry, framing, renderOverlay }: CameraViewProps
 
 const useStyles = createStyles((colors) => ({
   view: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.large, backgroundColor: colors.surface },
+  picture: { position: 'absolute' },
+  hiddenPicture: { position: 'absolute', inset: 0, opacity: 0 },
 }));
