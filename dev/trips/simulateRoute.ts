@@ -10,7 +10,7 @@ const CORNER_SPEED_MPS = 4;
 const HARD_BRAKING_MPS2 = 4.4;
 const HARD_BRAKING_DURATION_S = 2;
 
-export interface RouteOptions {
+interface RouteOptions {
   seed: number;
   start: Coordinates;
   startEpochMs: number;

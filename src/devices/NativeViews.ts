@@ -21,6 +21,8 @@ export interface BasemapProps {
   /** The map frames these points, inside `paddingDp`. */
   fitTo: Coordinates[];
   paddingDp: { top: number; right: number; bottom: number; left: number };
+  /** The height of the bottom edge that other views cover. The provider's logo and legal link stay above it. */
+  coveredBottomDp: number;
   /** Drawn in order, so later ones are on top. */
   polylines: MapPolyline[];
   markers: MapMarker[];

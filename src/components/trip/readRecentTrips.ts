@@ -7,7 +7,7 @@ const LATEST_TRIP_COUNT = 3;
 /** As many dots as the trend line has room for. */
 const TREND_TRIP_COUNT = 10;
 
-export interface RecentTripsData {
+interface RecentTripsData {
   tripCount: number;
   meanScore: number | null;
   /** The scores of the period's latest trips, oldest first. */

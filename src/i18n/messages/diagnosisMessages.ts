@@ -79,7 +79,7 @@ export const diagnosisMessages = defineMessages(
       none: 'この調子です。長時間の運転では、2時間に1回は休憩しましょう。',
     },
     getLowCoverageNote: (percent: number) =>
-      `カメラが前方を確認できたのは走行の${percent}%です。車間距離の点数は実際より高い場合があります。`,
+      `カメラが前方を確認できたのは走行の${percent}%のため、車間距離の点数は参考値です。`,
     noCoverageNote: 'カメラが前方を確認できなかったため、車間距離は判定していません。',
     disclaimer: '目安であり、運転技能の公的な評価ではありません。',
     tooShortTitle: '距離が短く、診断できません',

@@ -34,7 +34,7 @@ function RouteLine({ polyline, zIndex }: { polyline: MapPolyline; zIndex: number
 }
 
 function ThemedMap(props: BasemapProps): ReactElement {
-  const { fitTo, paddingDp, polylines, markers, colorScheme, onReady } = props;
+  const { fitTo, paddingDp, coveredBottomDp, polylines, markers, colorScheme, onReady } = props;
   const map = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
   const [heightDp, setHeightDp] = useState(0);
@@ -42,7 +42,9 @@ function ThemedMap(props: BasemapProps): ReactElement {
   const { centre: latitude, span: latitudeDelta } = getRange(fitTo.map(({ lat }) => lat));
   const { centre: longitude, span: longitudeDelta } = getRange(fitTo.map(({ lon }) => lon));
   const hasRegion = fitTo.length > 0;
-  const { top, right, bottom, left } = paddingDp;
+  const { top, right, left } = paddingDp;
+  // The map adds `mapPadding` to the padding of a fit.
+  const bottom = paddingDp.bottom - coveredBottomDp;
   useEffect(() => {
     // Google Maps throws when asked to frame points before it has a size.
     if (!isReady || heightDp === 0 || !hasRegion) return;
@@ -70,6 +72,7 @@ function ThemedMap(props: BasemapProps): ReactElement {
       ref={map}
       style={StyleSheet.absoluteFill}
       initialRegion={hasRegion ? { latitude, longitude, latitudeDelta, longitudeDelta } : undefined}
+      mapPadding={{ top: 0, right: 0, bottom: coveredBottomDp, left: 0 }}
       userInterfaceStyle={colorScheme}
       pitchEnabled={false}
       rotateEnabled={false}

@@ -24,6 +24,7 @@ describe('the basemap', () => {
     const defaults = {
       fitTo: [{ lat: 35, lon: 137 }],
       paddingDp,
+      coveredBottomDp: 0,
       polylines: [],
       markers: [],
       onReady: jest.fn(),

@@ -10,7 +10,7 @@ const MAX_MAP_HEIGHT_DP = 280;
 const LANDSCAPE_PANEL_WIDTH_DP = 344;
 const MIN_TALL_HEIGHT_DP = 760;
 
-export interface PlayerLayout {
+interface PlayerLayout {
   isLandscape: boolean;
   /** The video keeps the screen margins, which leaves a short screen room for the map. */
   isVideoInset: boolean;

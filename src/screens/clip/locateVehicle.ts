@@ -6,7 +6,7 @@ import type { TrackPoint } from './readClipRecording';
 /** Over a shorter distance, the bearing is GPS noise. */
 const MIN_HEADING_BASELINE_M = 4;
 
-export interface VehiclePose {
+interface VehiclePose {
   position: Coordinates;
   /** Clockwise from north; null when the car does not move in the whole track. */
   headingDeg: number | null;

@@ -22,7 +22,7 @@ export interface TripItem {
   isFirstOfMonth: boolean;
 }
 
-export type HistoryItem = MonthItem | TripItem;
+type HistoryItem = MonthItem | TripItem;
 
 /** Reads the trips newest first, each page once, with a heading before each month of the phone's time zone. */
 export class HistoryPager {

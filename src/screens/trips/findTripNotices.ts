@@ -1,6 +1,6 @@
 import type { Trip } from './readTrip';
 
-export type TripNotice = 'interrupted' | 'overheated' | 'unfinished' | 'damaged';
+type TripNotice = 'interrupted' | 'overheated' | 'unfinished' | 'damaged';
 
 /** What the driver should know about how the trip ended and what is left of it. */
 export function findTripNotices({

@@ -15,6 +15,7 @@ export function NativeMap({ Basemap, frame, lines, pins, onReady }: NativeMapPro
     <Basemap
       fitTo={frame.fitTo}
       paddingDp={frame.padding}
+      coveredBottomDp={frame.insets.bottom}
       polylines={lines.flatMap(({ id, points, color }) => [
         { id: `${id}-casing`, points, color: colors.surface, widthDp: CASING_WIDTH_DP },
         { id, points, color: colors[color], widthDp: ROUTE_WIDTH_DP },

@@ -1,6 +1,6 @@
 const MAX_LENGTH_DP = 90;
 
-export interface Scale {
+interface Scale {
   lengthDp: number;
   label: string;
 }

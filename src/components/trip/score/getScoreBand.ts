@@ -1,6 +1,6 @@
 import type { ColorToken } from '../../../theme/colors';
 
-export interface ScoreBand {
+interface ScoreBand {
   name: 'smooth' | 'fair' | 'needsCare';
   textColor: ColorToken;
   /** For bars and arcs. */

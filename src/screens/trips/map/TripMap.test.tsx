@@ -6,6 +6,7 @@ import { LOAD_TIMEOUT_MS } from '../../../components/trip/map/useBasemapStatus';
 import type { BasemapProps } from '../../../devices/NativeViews';
 import { renderTrip } from '../testing/renderTrip';
 import { TripSummaryScreen } from '../TripSummaryScreen';
+import { SHEET_OVERLAP_DP } from '../useMapSheetLayout';
 
 const ONE_BRAKE: TripSeed = { events: [{ type: 'hardBrake', at: 0.5 }] };
 
@@ -28,6 +29,11 @@ test('the SVG view shows the route until the basemap is ready', async () => {
 test('the basemap gets the same pins', async () => {
   await renderWithBasemap();
   expect(getBasemapProps().markers.map(({ id }) => id)).toEqual(['start', 'end', 'trip-event-0']);
+});
+
+test('the basemap keeps its legal notice above the sheet', async () => {
+  await renderWithBasemap();
+  expect(getBasemapProps().coveredBottomDp).toBe(SHEET_OVERLAP_DP);
 });
 
 test('a long trip draws at most 2,000 points', async () => {

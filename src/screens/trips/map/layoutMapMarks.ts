@@ -47,11 +47,12 @@ export function layoutMapMarks(
       y <= size.height - insets.bottom - marginDp,
   );
 
-  const dotCentres: Point[] = [];
+  // A dot under a pin would show only its edge.
+  const occupied = pins.map(({ position }) => projection.project(position));
   const dots = placeMarks(split.dots).filter(({ position }) => {
     const centre = projection.project(position);
-    const isClear = dotCentres.every((other) => getDistanceDp(centre, other) >= MIN_DOT_SPACING_DP);
-    if (isClear) dotCentres.push(centre);
+    const isClear = occupied.every((other) => getDistanceDp(centre, other) >= MIN_DOT_SPACING_DP);
+    if (isClear) occupied.push(centre);
     return isClear;
   });
   return { pins: pins.map((pin, index) => ({ ...pin, offset: offsets[index] })), dots };

@@ -6,7 +6,7 @@ import { formatDuration } from '../../../i18n/quantityFormatters';
 import type { DrivingEvent } from '../../../storage/recordSchemas';
 import type { TripMark } from './TripMark';
 
-export interface MarkDescription {
+interface MarkDescription {
   title: string;
   /** The time, and the speed or length where there is one. */
   subtitle: string;

@@ -1,6 +1,6 @@
 import type { TripMark } from './TripMark';
 
-export interface SplitMarks {
+interface SplitMarks {
   /** Drawn as discs with their icon, the most important first. */
   discs: TripMark[];
   /** Drawn as dots, which leave a crowded route or chart readable. */
