@@ -4,7 +4,7 @@ import type { FixWindow } from './FixWindow';
 import { getDistanceM } from './geodesy';
 
 /** Positions drift at up to this speed at rest. It is under the 5 km/h of the lock. */
-const MAX_DRIFT_SPEED_MPS = 1.2;
+export const MAX_DRIFT_SPEED_MPS = 1.2;
 /** Clearly beyond drift, so that the positions may overrule a reported speed of 0. */
 const CLEAR_MOTION_SPEED_MPS = 3;
 /** Tyres cannot brake harder than about 1 g, and a receiver's smoothing shows half of that at most. */

@@ -2,6 +2,7 @@ import type { LocationFix } from '../../devices/LocationProvider';
 import { clamp } from '../statistics';
 import { RADIANS_PER_DEGREE } from '../units';
 import { getBearingDeg, getDistanceM, wrapDegrees } from './geodesy';
+import { MIN_HEADING_SPEED_MPS } from './GpsReading';
 import type { GpsSpeed } from './GpsSpeedResolver';
 
 /** Receiver speeds under this are noise at rest. */
@@ -12,8 +13,6 @@ const MAX_INTERPOLATED_INTERVAL_S = 3.5;
 const UNSEEN_ACCELERATION_MPS2 = 1.5;
 /** A leg is a few car lengths, or a gap; no route between its ends is more than twice the straight line. */
 const MAX_DETOUR_RATIO = 2;
-/** A receiver's heading is noise below this speed. */
-const MIN_HEADING_SPEED_MPS = 2;
 /** Bends that the headings at the ends of a gap do not show add about this share to its length. */
 const UNSEEN_BEND_SHARE = 0.01;
 

@@ -15,8 +15,8 @@ const MAX_DRIFT_M = 100;
 /** Adds up the trip leg by leg. Nothing counts until the car has left the start of a leg, so rest adds nothing. */
 export class Odometer {
   distanceM = 0;
-  /** The leg in progress. */
-  leg = new Leg(null);
+
+  private leg = new Leg(null);
 
   private previous: { timestampMs: number; speed: GpsSpeed | null } | null = null;
   private lastFix: LocationFix | null = null;
@@ -28,10 +28,22 @@ export class Odometer {
     this.previous = { timestampMs, speed: speed ?? this.previous?.speed ?? null };
   }
 
-  /** Call it after `addSpeed` for the same fix. */
-  addPosition(fix: LocationFix, scatterM: number): void {
+  /** Lets the distance follow the bends of a tunnel. */
+  addInertialStep(durationS: number, speedMps: number, yawRateRadps: number): void {
+    this.leg.addInertialStep(durationS, speedMps, yawRateRadps);
+  }
+
+  /** The next position is not joined to the previous one by driving. */
+  addRelocation(): void {
+    this.leg.isChordValid = false;
+  }
+
+  /** @param fixes Newly confirmed, and ending with the fix of the last `addSpeed`. */
+  addPositions(fixes: readonly LocationFix[], scatterM: number): void {
+    const fix = fixes.at(-1);
+    if (!fix) return;
     this.lastFix = fix;
-    this.leg.start ??= fix;
+    this.leg.start ??= fixes[0] ?? fix;
     const chordM = getDistanceM(this.leg.start, fix);
     const isDeparting = (fix.speedMps ?? 0) >= MIN_DEPARTURE_SPEED_MPS || chordM > MAX_DRIFT_M;
     if (!isDeparting || chordM < Math.max(MIN_LEG_M, LEG_PER_SCATTER * scatterM)) return;

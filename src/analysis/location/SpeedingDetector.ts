@@ -1,13 +1,12 @@
 import type { Coordinates } from '../../devices/LocationProvider';
 import type { Manoeuvre } from '../motion/EgoEvents';
 import { KMH_PER_MPS } from '../units';
+import { FIX_TIMEOUT_MS } from './GpsReading';
 
 const MARGIN_KMH = 5;
 const MIN_DURATION_MS = 5000;
 /** Absorbs the rounding of a speed that was converted to m/s and back. */
 const ROUNDING_KMH = 0.01;
-/** Over a longer gap in the fixes the car may have slowed, so the time before it does not count towards 5 s. */
-const MAX_FIX_INTERVAL_MS = 3000;
 
 /** Reports one manoeuvre for each spell of driving 5 km/h or more over the driver's threshold for 5 s. */
 export class SpeedingDetector {
@@ -26,7 +25,8 @@ export class SpeedingDetector {
     const isSpeeding = this.isConfirmed
       ? speedKmh > this.thresholdKmh + ROUNDING_KMH
       : speedKmh >= this.thresholdKmh + MARGIN_KMH - ROUNDING_KMH;
-    const isInterrupted = !this.isConfirmed && timestampMs - this.lastTimestampMs > MAX_FIX_INTERVAL_MS;
+    // In a gap in the fixes the car may have slowed, so the time before it does not count towards 5 s.
+    const isInterrupted = !this.isConfirmed && timestampMs - this.lastTimestampMs > FIX_TIMEOUT_MS;
     this.lastTimestampMs = timestampMs;
     if (!isSpeeding || isInterrupted) this.finish();
     if (!isSpeeding) return;

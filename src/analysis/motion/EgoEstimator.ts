@@ -41,7 +41,7 @@ export class EgoEstimator {
 
   /** It never decreases, and trails the car by some tens of metres until `finish`. */
   get distanceM(): number {
-    return this.location.distanceM;
+    return this.location.odometer.distanceM;
   }
 
   addMotionSample(rawSample: MotionSample): void {

@@ -140,3 +140,19 @@ test('a step in the receiver speed alone is no manoeuvre', () => {
   drive.mapFix = (fix) => ({ ...fix, speedMps: 8 });
   expect(listTypesAfter(drive.advance(10_000))).toEqual([]);
 });
+
+test.each([true, false])(
+  'without a fix, a long acceleration is not taken for gravity (gyroscope: %j)',
+  (hasGyroscope) => {
+    const drive = new TestDrive({ hasFixes: false, hasGyroscope })
+      .advance(3000)
+      .changeSpeed(60, 11_000)
+      .advance(3000);
+    expect(listTypesAfter(drive.accelerate(-0.3, 3000))).toEqual([]);
+  },
+);
+
+test('heavy vibration on top of moderate braking is no manoeuvre', () => {
+  const drive = startCruise({ motionRateHz: 5, noiseScale: 6, speedKmh: 90 });
+  expect(listTypesAfter(drive.accelerate(-0.2, 8000))).toEqual([]);
+});

@@ -132,3 +132,12 @@ test('the state falls back to the receiver when motion samples stop', () => {
     upDirection: null,
   });
 });
+
+test.each([0.6, 3])(
+  'stillness overrules a receiver stuck at %d m/s within 6 s of a stop',
+  (stuckSpeedMps) => {
+    const drive = driveToCruise();
+    drive.mapFix = (fix) => ({ ...fix, speedMps: Math.max(stuckSpeedMps, fix.speedMps ?? 0) });
+    expect(drive.changeSpeed(0, 7000).advance(6000).state).toMatchObject({ isStationary: true, speedMps: 0 });
+  },
+);

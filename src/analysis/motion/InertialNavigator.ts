@@ -1,5 +1,5 @@
 import type { Vector3 } from '../../devices/MotionSensor';
-import type { GpsReading } from '../location/LocationTracker';
+import type { GpsReading } from '../location/GpsReading';
 import { getSmoothingWeight } from '../statistics';
 import { Attitude } from './Attitude';
 import { LateralFilter } from './LateralFilter';

@@ -100,7 +100,11 @@ export class MotionTracker {
       speedMps: reading && navigator.speedMps,
       position: fix && { lat: fix.lat, lon: fix.lon },
     });
-    this.location.addInertialStep(step.durationS, navigator.roughSpeedMps, navigator.yawRateRadps ?? 0);
+    this.location.odometer.addInertialStep(
+      step.durationS,
+      navigator.roughSpeedMps,
+      navigator.yawRateRadps ?? 0,
+    );
   }
 
   private createMountedState(): MountedState {

@@ -12,7 +12,7 @@ const DURATION_TOLERANCE_MS = 2.5;
 const MAX_SAMPLE_DURATION_MS = 30;
 const IMPACT_VELOCITY_CHANGE_MPS = 8 / KMH_PER_MPS;
 const IMPACT_WINDOW_MS = 150;
-const MINOR_THRESHOLD_MPS2 = GRAVITY_MPS2;
+const MINOR_THRESHOLD_SQUARED = GRAVITY_MPS2 ** 2;
 const MINOR_VELOCITY_CHANGE_MPS = 3 / KMH_PER_MPS;
 const MINOR_WINDOW_MS = 200;
 /** The acceleration in this period before the onset, such as braking, is not part of the shock. */
@@ -81,7 +81,7 @@ export class ShockDetector {
     // A hand turns the phone faster than `up` follows, so gravity itself could then pass for 2 g of force.
     const judgedMps2 = reference.isDisturbed ? Math.min(forceMps2, readingMps2) : forceMps2;
     const isOverThreshold = isShockReading && judgedMps2 >= this.thresholdMps2;
-    const isOverMinorThreshold = isShockReading && horizontalSquared > MINOR_THRESHOLD_MPS2 ** 2;
+    const isOverMinorThreshold = isShockReading && horizontalSquared > MINOR_THRESHOLD_SQUARED;
     this.overThresholdMs = isOverThreshold
       ? this.overThresholdMs + Math.min(intervalMs, MAX_SAMPLE_DURATION_MS)
       : 0;

@@ -51,9 +51,16 @@ const MAX_TRUSTED_DEVIATION_MPS = 2;
 /** So large that the next reading sets the speed and nothing else. */
 const UNKNOWN_SPEED_DEVIATION_MPS = 100;
 const REST_SPEED_DEVIATION_MPS = 0.1;
-const REST_WINDOW_MS = 500;
+/** Long enough to average vibration out of an acceleration. */
+const SMOOTHING_MS = 500;
 /** Nobody reverses faster. */
 const MAX_REVERSE_SPEED_MPS = 4;
+
+interface PredictedReading {
+  predictedMps: number;
+  jacobian: number[];
+  variance: number;
+}
 
 /**
  * Integrates the forward acceleration into a speed that does not lag, and compares its past values with the
@@ -120,7 +127,7 @@ export class SpeedFilter {
 
   /** At rest, whatever acceleration remains is a tilt error. */
   enterRest(): void {
-    doubtTilt(this.covariance, this.getAccelMps2(REST_WINDOW_MS));
+    doubtTilt(this.covariance, this.getAccelMps2(SMOOTHING_MS));
   }
 
   /** Call it after `addStep` for each step at rest. */
@@ -147,21 +154,15 @@ export class SpeedFilter {
   }
 
   /** Needs one earlier step. */
-  addGpsSpeed(timestampMs: number, { speedMps, source }: GpsSpeed): void {
-    const { accelHistory, covariance } = this;
+  addGpsSpeed(timestampMs: number, speed: GpsSpeed): void {
+    const { covariance } = this;
+    const { speedMps } = speed;
     const wasTrusted = this.isTrusted;
+    const { predictedMps, jacobian, variance } = this.predictReading(timestampMs, speed);
     this.lastReadingMs = timestampMs;
-    const measuredAtMs = timestampMs - 1000 * this.lagS;
-    const delayS = Math.max(0, accelHistory.endMs - measuredAtMs) / 1000;
-    const changeSinceMps = this.getAccelMps2(1000 * delayS) * delayS;
-    const accelThenMps2 = accelHistory.getMean(measuredAtMs - 500, measuredAtMs + 500).x - this.totalLeakMps2;
+    this.lastReadingMps = speedMps;
     if (speedMps > MAX_REVERSE_SPEED_MPS || this.velocityMps > 0) this.direction = 1;
 
-    const lagSpreadS = LAG_SPREAD_S[speedMps === this.lastReadingMps ? 'repeated' : 'fresh'];
-    this.lastReadingMps = speedMps;
-    const jacobian = [delayS, 0, 1, -accelThenMps2];
-    const variance = SPEED_DEVIATION_MPS[source] ** 2 + (lagSpreadS * accelThenMps2) ** 2;
-    const predictedMps = this.velocityMps - changeSinceMps;
     const errorMps = Math.abs(this.direction * speedMps - predictedMps);
     const deviationMps = Math.sqrt(covariance.getPredictionVariance(jacobian) + variance);
     const isOutlier = errorMps > OUTLIER_DEVIATION_COUNT * deviationMps;
@@ -175,6 +176,21 @@ export class SpeedFilter {
       this.setVelocity(this.velocityMps, UNKNOWN_SPEED_DEVIATION_MPS);
     }
     this.applyCorrection(covariance.update(jacobian, variance), this.direction * speedMps - predictedMps);
+  }
+
+  /** The velocity at the earlier moment that a lagging reading describes. */
+  private predictReading(timestampMs: number, { speedMps, source }: GpsSpeed): PredictedReading {
+    const { accelHistory } = this;
+    const measuredAtMs = timestampMs - 1000 * this.lagS;
+    const delayS = Math.max(0, accelHistory.endMs - measuredAtMs) / 1000;
+    const accelThenMps2 =
+      accelHistory.getMean(measuredAtMs - SMOOTHING_MS, measuredAtMs + SMOOTHING_MS).x - this.totalLeakMps2;
+    const lagSpreadS = LAG_SPREAD_S[speedMps === this.lastReadingMps ? 'repeated' : 'fresh'];
+    return {
+      predictedMps: this.velocityMps - this.getAccelMps2(1000 * delayS) * delayS,
+      jacobian: [delayS, 0, 1, -accelThenMps2],
+      variance: SPEED_DEVIATION_MPS[source] ** 2 + (lagSpreadS * accelThenMps2) ** 2,
+    };
   }
 
   private checkAccelSteady(): boolean {

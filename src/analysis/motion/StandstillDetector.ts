@@ -1,4 +1,5 @@
-import type { GpsReading } from '../location/LocationTracker';
+import type { GpsReading } from '../location/GpsReading';
+import { MAX_DRIFT_SPEED_MPS } from '../location/GpsSpeedResolver';
 import type { LevelAxes } from './Attitude';
 import type { MotionStep } from './MotionSampler';
 import { PullAwayDetector } from './PullAwayDetector';
@@ -21,7 +22,6 @@ const MAX_QUIET_BRAKING_MS = 4000;
 /** An unnoticed slope of 20%. */
 const MAX_TILT_ERROR_MPS2 = 2;
 const ACCEL_WINDOW_MS = 500;
-
 /** A closing door shakes a parked car for less than this. */
 const MAX_REST_VIBRATION_MS = 3000;
 
@@ -71,14 +71,18 @@ export class StandstillDetector {
   addReading(reading: GpsReading): boolean {
     const { previousReading } = this;
     this.previousReading = reading;
-    this.receiverRestStartMs = reading.isAtRest ? (this.receiverRestStartMs ?? reading.timestampMs) : null;
+    // A receiver's speed can stick above 0, which neither the phone's stillness nor the positions then bear out.
+    const isStuck =
+      this.vibration.isRestProven && (reading.positionSpeedMps ?? Infinity) < MAX_DRIFT_SPEED_MPS;
+    const isAtRest = reading.isAtRest || isStuck;
+    this.receiverRestStartMs = isAtRest ? (this.receiverRestStartMs ?? reading.timestampMs) : null;
     const isWithinLag = reading.timestampMs - this.changedAtMs < MAX_RECEIVER_LAG_MS;
-    if (!this.isStationary) return !(reading.isAtRest && isWithinLag);
+    if (!this.isStationary) return !(isAtRest && isWithinLag);
 
     const speedMps = reading.speed?.speedMps ?? 0;
     const isStillFalling = isWithinLag && speedMps < (previousReading?.speed?.speedMps ?? 0);
     const isSustained = previousReading?.isAtRest === false || speedMps >= CERTAIN_MOTION_SPEED_MPS;
-    if (reading.isAtRest || isStillFalling || !isSustained) return false;
+    if (isAtRest || isStillFalling || !isSustained) return false;
     this.speedFilter.catchUpWithReceiver();
     this.setStationary(false, reading.timestampMs);
     return true;

@@ -16,6 +16,8 @@ const MIN_CRUISE_SPEED_MPS = 5;
 const CRUISE_TIME_CONSTANT_S = 10;
 /** If a cruising car is quiet for more than this share of the time, quiet is no evidence of rest. */
 const MAX_CRUISE_QUIET_SHARE = 0.2;
+/** A smooth stretch at walking pace can be quiet for this long. */
+const MAX_LULL_MS = 2000;
 
 /** Measures whether the phone is as still as in a car at rest, and learns whether that proves anything. */
 export class VibrationMeter {
@@ -24,6 +26,7 @@ export class VibrationMeter {
   private readonly steps: MotionStep[] = [];
   private movingMps2 = INITIAL_MOVING_MPS2;
   private cruiseQuietShare = 0;
+  private cruiseS = 0;
 
   get isQuiet(): boolean {
     return this.quietMs > 0;
@@ -32,6 +35,11 @@ export class VibrationMeter {
   /** False on a road so smooth, or in a mount so soft, that driving feels like rest. */
   get isQuietConclusive(): boolean {
     return this.cruiseQuietShare <= MAX_CRUISE_QUIET_SHARE;
+  }
+
+  /** True once this mount has been seen to shake in motion, and has since been still for longer than a lull. */
+  get isRestProven(): boolean {
+    return this.cruiseS >= CRUISE_TIME_CONSTANT_S && this.isQuietConclusive && this.quietMs >= MAX_LULL_MS;
   }
 
   /** @param speedMps Null when unknown. */
@@ -46,6 +54,7 @@ export class VibrationMeter {
 
     const isCruising = speedMps === null ? !isQuiet : speedMps >= MIN_CRUISE_SPEED_MPS;
     if (!isCruising) return;
+    this.cruiseS += step.durationS;
     const factor = Math.exp(
       (Math.sign(vibrationMps2 - this.movingMps2) * step.durationS) / MOVING_TIME_CONSTANT_S,
     );

@@ -1,0 +1,52 @@
+import type { LocationFix } from '../../devices/LocationProvider';
+import { KMH_PER_MPS, RADIANS_PER_DEGREE } from '../units';
+import { wrapDegrees } from './geodesy';
+import type { GpsSpeed } from './GpsSpeedResolver';
+
+/** Two missed fixes at 1 Hz. */
+export const FIX_TIMEOUT_MS = 3000;
+/** Rest begins under 1 km/h, and ends above the speed that a receiver's noise reaches at rest. */
+const MAX_REST_SPEED_MPS = 1 / KMH_PER_MPS;
+export const MIN_MOVING_SPEED_MPS = 0.5;
+/** A receiver's heading is noise below this speed. */
+export const MIN_HEADING_SPEED_MPS = 2;
+/** Tyres grip up to about 1 g; a heading change that would need more is a glitch. */
+const MAX_LATERAL_ACCEL_MPS2 = 10;
+
+/** What one valid fix says of the car's motion. */
+export interface GpsReading {
+  timestampMs: number;
+  speed: GpsSpeed | null;
+  /** What the positions alone show, which is slow and rough; null until there are enough of them. */
+  positionSpeedMps: number | null;
+  isAtRest: boolean;
+  headingDeg: number | null;
+  /** Left is positive. Null without two consecutive headings. */
+  yawRateRadps: number | null;
+}
+
+export function createGpsReading(
+  fix: LocationFix,
+  speed: GpsSpeed | null,
+  positionSpeedMps: number | null,
+  previous: GpsReading | null,
+): GpsReading {
+  const { timestampMs } = fix;
+  const isAtRest =
+    speed !== null && speed.speedMps < (previous?.isAtRest ? MIN_MOVING_SPEED_MPS : MAX_REST_SPEED_MPS);
+  const headingDeg = speed && speed.speedMps >= MIN_HEADING_SPEED_MPS ? fix.headingDeg : null;
+  const reading = { timestampMs, speed, positionSpeedMps, isAtRest, headingDeg, yawRateRadps: null };
+  return previous ? { ...reading, yawRateRadps: getYawRateRadps(previous, reading) } : reading;
+}
+
+function getYawRateRadps(
+  previous: GpsReading,
+  { timestampMs, speed, headingDeg }: GpsReading,
+): number | null {
+  const elapsedMs = timestampMs - previous.timestampMs;
+  if (!speed || headingDeg === null || previous.headingDeg === null || elapsedMs > FIX_TIMEOUT_MS)
+    return null;
+  const yawRateRadps =
+    (wrapDegrees(previous.headingDeg - headingDeg) * RADIANS_PER_DEGREE * 1000) / elapsedMs;
+  return Math.abs(yawRateRadps) * speed.speedMps <= MAX_LATERAL_ACCEL_MPS2 ? yawRateRadps : null;
+}
