@@ -30,6 +30,8 @@ const MIN_DOUBTFUL_TIME_S = 1.5;
 
 /** Slower approaches are queueing and parking. */
 const MIN_CLOSING_SPEED_MPS = 2.5;
+/** Without our own speed, a crawl looks like a fast drive, so the limit is the whole speed of a crawl. */
+const MIN_CLOSING_SPEED_WITHOUT_SPEED_MPS = 4;
 /** The closing speed must exceed its own uncertainty this many times. */
 const MIN_CLOSING_SIGMAS = 3;
 /** Our speed reads low by up to this while we accelerate, as GPS lags. */
@@ -73,7 +75,8 @@ function isStoppingShort(lead: TrackedVehicle, ego: EgoState, approach: Approach
 function isThreat(lead: TrackedVehicle | null, ego: EgoState, visibility: Visibility): boolean {
   if (!lead?.isReliable || isStopped(ego)) return false;
   const { closingSpeedMps } = lead;
-  if (closingSpeedMps < Math.max(MIN_CLOSING_SPEED_MPS, MIN_CLOSING_SIGMAS * lead.closingSpeedSigmaMps)) {
+  const minSpeedMps = ego.speedMps === null ? MIN_CLOSING_SPEED_WITHOUT_SPEED_MPS : MIN_CLOSING_SPEED_MPS;
+  if (closingSpeedMps < Math.max(minSpeedMps, MIN_CLOSING_SIGMAS * lead.closingSpeedSigmaMps)) {
     return false;
   }
   const approach = describeApproach(lead, ego, visibility);
