@@ -16,7 +16,6 @@ import { FaultyDrive } from './testing/FaultyDrive';
 jest.setTimeout(400_000);
 
 const DRIVE_COUNT = 1_000;
-const DECODE_BATCH_SIZE = 30;
 const FRAME_MS = 200;
 /** An impact's onset precedes the batch of samples that reports it. */
 const ONSET_TOLERANCE_MS = 100;
@@ -90,16 +89,9 @@ function getDurationMs(clip: Clip) {
 /** Many drives make identical files, and each is decoded once. */
 function measureDecodedDurationsMs(videos: Uint8Array[]) {
   const hashes = videos.map((bytes) => createHash('md5').update(bytes).digest('hex'));
-  const remainingHashes = Array.from(new Set(hashes));
-  const durationsMs = new Map<string, number>();
-  while (remainingHashes.length > 0) {
-    const batch = remainingHashes.splice(0, DECODE_BATCH_SIZE);
-    const decodedVideos = decodeVideos(batch.map((hash) => videos[hashes.indexOf(hash)]!));
-    decodedVideos.forEach((frames, index) =>
-      durationsMs.set(batch[index]!, frames.at(-1)!.positionMs + FRAME_MS),
-    );
-  }
-  return hashes.map((hash) => durationsMs.get(hash));
+  const uniqueHashes = Array.from(new Set(hashes));
+  const decodedVideos = decodeVideos(uniqueHashes.map((hash) => videos[hashes.indexOf(hash)]!));
+  return hashes.map((hash) => decodedVideos[uniqueHashes.indexOf(hash)]!.at(-1)!.positionMs + FRAME_MS);
 }
 
 test('the drives meet every kind of fault, and end in every kind of clip', () => {

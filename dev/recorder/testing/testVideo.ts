@@ -23,6 +23,8 @@ export interface VideoProbe {
   streams: { codec_type: string; codec_name: string; side_data_list?: { rotation?: number }[] }[];
 }
 
+/** Starting ffmpeg takes longer than decoding a test video, but many inputs at once slow it down too. */
+const DECODE_BATCH_SIZE = 15;
 const H264_WITH_B_FRAMES = ['-c:v', 'libx264', '-bf', '2', '-b_strategy', '0', '-sc_threshold', '0'];
 
 /** An MP4 from ffmpeg in which every frame differs; by default H.264 with B-frames and 1 s GOPs. */
@@ -46,8 +48,15 @@ export function decodeFrames(mp4Bytes: Uint8Array): DecodedFrame[] {
   return decodeVideos([mp4Bytes]).flat();
 }
 
-/** `decodeFrames` for each video, in one process, since starting ffmpeg takes longer than decoding. */
+/** `decodeFrames` for each video. */
 export function decodeVideos(videos: Uint8Array[]): DecodedFrame[][] {
+  const batchCount = Math.ceil(videos.length / DECODE_BATCH_SIZE);
+  return Array.from({ length: batchCount }, (_, index) =>
+    decodeBatch(videos.slice(index * DECODE_BATCH_SIZE, (index + 1) * DECODE_BATCH_SIZE)),
+  ).flat();
+}
+
+function decodeBatch(videos: Uint8Array[]): DecodedFrame[][] {
   const inputs = videos.flatMap((_, index) => [
     '-err_detect',
     'explode',
