@@ -71,3 +71,15 @@ test('a wall clock that moves backwards does not change the duration', async () 
   const { startedAt, endedAt } = storage.trips.getRecord(session.tripId)!;
   expect(Date.parse(endedAt!) - Date.parse(startedAt)).toBe(20_000);
 });
+
+test('recovery reports an impact that only its finished clip records', async () => {
+  const drive = await startTestDrive();
+  drive.storage.trips.addEvent = () => {
+    throw new Error('No space left on the device.');
+  };
+  await drive.advanceS(12);
+  drive.car.injectImpact();
+  await drive.advanceS(12);
+  const { report } = await killAndRelaunch(drive);
+  expect(report.impact).toMatchObject({ tripId: drive.session.tripId });
+});

@@ -25,7 +25,8 @@ export async function recoverTrips(
       .flatMap((tripId) => storage.trips.getEvents(tripId))
       .filter((event) => event.type === 'impact')
       .map((event) => ({ tripId: event.tripId, at: event.t })),
-    ...clips
+    // A clip can be the only record of an impact whose event failed to be written.
+    ...[...clips, ...tripIds.flatMap((tripId) => storage.clips.listForTrip(tripId))]
       .filter((clip) => clip.cause === 'impact')
       .map((clip) => ({ tripId: clip.tripId, at: clip.triggerAt })),
   ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
