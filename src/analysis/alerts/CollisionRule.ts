@@ -104,6 +104,6 @@ export class CollisionRule {
     const isOnCourseNow = lead !== null && isOnCourse(lead, ego, getTimeToReachS(lead));
     const isSteadilyOnCourse = this.course.update(isOnCourseNow, elapsedS) && isOnCourseNow;
     const isImminent = isSteadilyOnCourse && isThreat(lead, ego, visibility);
-    return this.imminence.update(isImminent, elapsedS) && !ego.isMountDisturbed;
+    return this.imminence.update(isImminent, elapsedS);
   }
 }

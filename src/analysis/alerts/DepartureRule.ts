@@ -37,7 +37,7 @@ export class DepartureRule {
 
   /** Returns true on one frame for each departure that the driver has not followed. */
   update(lead: TrackedVehicle | null, ego: EgoState, elapsedS: number): boolean {
-    if (!isStopped(ego) || (ego.speedMps ?? 0) >= MAX_SPEED_MPS || ego.isMountDisturbed) {
+    if (!isStopped(ego) || (ego.speedMps ?? 0) >= MAX_SPEED_MPS) {
       this.watchLead(null);
       return false;
     }

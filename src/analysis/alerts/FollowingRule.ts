@@ -27,7 +27,7 @@ export class FollowingRule {
 
   /** Returns true on every frame of a spell. */
   update(lead: TrackedVehicle | null, ego: EgoState, elapsedS: number): boolean {
-    return this.spell.update(this.isTooClose(lead, ego), elapsedS) && !ego.isMountDisturbed;
+    return this.spell.update(this.isTooClose(lead, ego), elapsedS);
   }
 
   private isTooClose(lead: TrackedVehicle | null, ego: EgoState): boolean {

@@ -1,10 +1,8 @@
 import type { CameraGeometry } from '../../devices/Camera';
 import type { DetectionFrame, DetectionRequest } from '../../devices/Detection';
 import type { Calibration, FollowSensitivity } from '../../storage/settingsSchema';
-import { CollisionRule } from '../alerts/CollisionRule';
-import { DepartureRule } from '../alerts/DepartureRule';
-import { FollowingRule, getTimeGapS } from '../alerts/FollowingRule';
-import { SCORED_GAP_S, WARNING_GAPS_S } from '../alerts/warningGaps';
+import { getTimeGapS } from '../alerts/FollowingRule';
+import { VehicleAlertRules } from '../alerts/VehicleAlertRules';
 import type { EgoState } from '../motion/EgoState';
 import { MountCalibrator } from './calibration/MountCalibrator';
 import { CropSelector } from './CropSelector';
@@ -17,8 +15,8 @@ import { createSightings } from './tracking/Sighting';
 import { VehicleTracker } from './tracking/VehicleTracker';
 import { VisibilityMonitor } from './VisibilityMonitor';
 
-/** Every track has timed out after this long, so a longer pause, or a jump of the clock, counts as this. */
-const MAX_ELAPSED_S = 3;
+/** After a longer pause, or a jump of the clock, nothing is known of the vehicles seen before. */
+const MAX_FRAME_GAP_S = 1.5;
 
 export interface RoadAnalyzerOptions {
   geometry: CameraGeometry;
@@ -29,16 +27,14 @@ export interface RoadAnalyzerOptions {
 /** Turns detections into the lead's distance and the vehicle alerts, and directs the detector. */
 export class RoadAnalyzer {
   private readonly geometry: CameraGeometry;
+  private readonly sensitivity: FollowSensitivity;
   private readonly calibrator: MountCalibrator;
   private readonly cropSelector: CropSelector;
   private readonly path = new PathPredictor();
-  private readonly tracker = new VehicleTracker();
   private readonly leadSelector = new LeadSelector();
   private readonly visibilityMonitor = new VisibilityMonitor();
-  private readonly followingRule: FollowingRule;
-  private readonly scoredFollowingRule = new FollowingRule(SCORED_GAP_S);
-  private readonly collisionRule = new CollisionRule();
-  private readonly departureRule = new DepartureRule();
+  private tracker = new VehicleTracker();
+  private rules: VehicleAlertRules;
   private lastObservation: RoadObservation | null = null;
   private frameCount = 0;
 
@@ -46,19 +42,28 @@ export class RoadAnalyzer {
     this.geometry = geometry;
     this.calibrator = new MountCalibrator(geometry, calibration);
     this.cropSelector = new CropSelector(geometry);
-    this.followingRule = new FollowingRule(WARNING_GAPS_S[sensitivity]);
+    this.sensitivity = sensitivity;
+    this.rules = new VehicleAlertRules(sensitivity);
   }
 
   /** A repeated or late frame changes nothing, and gives the previous observation again. */
   addFrame(frame: DetectionFrame, ego: EgoState): RoadObservation {
     const previous = this.lastObservation;
     const stepS = previous ? (frame.timestampMs - previous.timestampMs) / 1000 : Infinity;
-    if (previous && stepS <= 0 && stepS > -MAX_ELAPSED_S) return { ...previous, hasLeadDeparted: false };
-    const elapsedS = stepS > 0 ? Math.min(stepS, MAX_ELAPSED_S) : MAX_ELAPSED_S;
+    const isContinuous = Math.abs(stepS) <= MAX_FRAME_GAP_S;
+    if (previous && isContinuous && stepS <= 0) return { ...previous, hasLeadDeparted: false };
+    if (!isContinuous || ego.isMountDisturbed) {
+      this.tracker = new VehicleTracker();
+      this.rules = new VehicleAlertRules(this.sensitivity);
+    }
+    const elapsedS = isContinuous ? stepS : 0;
 
     this.frameCount++;
-    this.trackVehicles(frame, ego, elapsedS);
-    if (elapsedS < MAX_ELAPSED_S) this.visibilityMonitor.update(frame, elapsedS);
+    this.calibrator.addEgoState(ego);
+    this.path.update(ego, elapsedS);
+    if (!ego.isMountDisturbed) this.trackVehicles(frame, ego, elapsedS);
+    this.leadSelector.update(this.tracker.tracks, ego, this.path);
+    this.visibilityMonitor.update(frame, elapsedS);
 
     const { lead } = this.leadSelector;
     const { visibility } = this.visibilityMonitor;
@@ -70,10 +75,7 @@ export class RoadAnalyzer {
         timeGapS: getTimeGapS(lead, ego),
       },
       visibility,
-      isFollowingTooClose: this.followingRule.update(lead, ego, elapsedS),
-      isScoredCloseFollow: this.scoredFollowingRule.update(lead, ego, elapsedS),
-      isCollisionImminent: this.collisionRule.update(lead, ego, visibility, elapsedS),
-      hasLeadDeparted: this.departureRule.update(lead, ego, elapsedS),
+      ...this.rules.update(lead, ego, visibility, elapsedS),
     };
     return this.lastObservation;
   }
@@ -93,20 +95,10 @@ export class RoadAnalyzer {
   }
 
   private trackVehicles(frame: DetectionFrame, ego: EgoState, elapsedS: number): void {
-    const { calibrator, tracker, path } = this;
-    calibrator.addEgoState(ego);
-    path.update(ego, elapsedS);
-    if (ego.isMountDisturbed) {
-      tracker.clear();
-    } else {
-      const { mount, bonnetY } = calibrator;
-      const sightings = createSightings(frame, this.geometry, mount, bonnetY).filter((sighting) =>
-        isPlausibleVehicle(sighting, mount),
-      );
-      tracker.predict(elapsedS, ego);
-      tracker.update(sightings, frame.analysedArea, path);
-      calibrator.addTracks(tracker.tracks, this.leadSelector.lead, ego, elapsedS);
-    }
-    this.leadSelector.update(tracker.tracks, ego, path);
+    const { mount, bonnetY } = this.calibrator;
+    const sightings = createSightings(frame, this.geometry, mount, bonnetY).filter(isPlausibleVehicle);
+    this.tracker.predict(elapsedS, ego);
+    this.tracker.update(sightings, frame.analysedArea, this.path);
+    this.calibrator.addTracks(this.tracker.tracks, this.leadSelector.lead, ego, elapsedS);
   }
 }

@@ -60,10 +60,6 @@ export class VehicleTracker {
   tracks: Track[] = [];
   private nextTrackId = 1;
 
-  clear(): void {
-    this.tracks = [];
-  }
-
   predict(elapsedS: number, ego: EgoState): void {
     const confirmedTimeoutS = isStopped(ego) ? STATIONARY_TIMEOUT_S : MOVING_TIMEOUT_S;
     this.tracks = this.tracks.filter(

@@ -1,5 +1,4 @@
 import { RADIANS_PER_DEGREE } from '../../units';
-import type { Mount } from '../calibration/Mount';
 import type { Sighting } from './Sighting';
 
 /** Hills and braking move the horizon at a vehicle by up to this. */
@@ -17,7 +16,8 @@ const BUMPER_WIDTH_SLOPE = 0.85;
  * False for a box that cannot stand on the road: our own bonnet, a reflection, a sign or a vehicle on a
  * flyover. The horizon crosses every vehicle at the camera's height, which gives the vehicle's own height.
  */
-export function isPlausibleVehicle(sighting: Sighting, { cameraHeightM, horizonSigmaRad }: Mount): boolean {
+export function isPlausibleVehicle(sighting: Sighting): boolean {
+  const { cameraHeightM, horizonSigmaRad } = sighting.mount;
   const { left, top, right, bottom } = sighting.slopes;
   const tolerance = MAX_SLOPE_RAD + HORIZON_SIGMAS * horizonSigmaRad;
   const height = bottom - top;
