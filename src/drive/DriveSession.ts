@@ -262,7 +262,7 @@ export class DriveSession {
         position: estimator.getPosition(timestampMs),
       });
     }
-    this.triggerClip(shock.type, shock.timestampMs);
+    this.triggerClip(shock.type, this.trip.clampToTrip(shock.timestampMs));
     // The phone may not survive much longer.
     this.trip.flush(this.getProgress(), timestampMs);
   }

@@ -6,6 +6,7 @@ import type { DriveDevices } from '../devices/Devices';
 import type { LocationFix } from '../devices/LocationProvider';
 import type { MotionSample } from '../devices/MotionSensor';
 import type { Settings } from '../storage/settingsSchema';
+import { correctTimestamp } from './correctTimestamp';
 import type { DriveState } from './DriveState';
 import { LOCATION_TIMEOUT_MS, MOTION_TIMEOUT_MS, SensorWatchdog } from './SensorWatchdog';
 
@@ -21,7 +22,7 @@ export class EgoMonitor {
     const estimator = new EgoEstimator(settings, listener);
     this.estimator = estimator;
     this.motion = new SensorWatchdog(motion, clock, MOTION_TIMEOUT_MS, (sample) =>
-      estimator.addMotionSample(sample),
+      estimator.addMotionSample(correctTimestamp(sample, clock.getTimestampMs())),
     );
     this.location = new SensorWatchdog(location, clock, LOCATION_TIMEOUT_MS, (fix) =>
       estimator.addFix(fix, clock.getTimestampMs()),

@@ -5,6 +5,7 @@ import type { CameraSession } from '../devices/Camera';
 import type { DetectionFrame } from '../devices/Detection';
 import type { Settings } from '../storage/settingsSchema';
 import { CALIBRATION_KEYS, getOrientation } from './calibrationSettings';
+import { correctTimestamp } from './correctTimestamp';
 import type { DriveState } from './DriveState';
 
 /** Several times the longest interval between analysed frames, and longer than the model takes to warm up. */
@@ -65,7 +66,7 @@ export class RoadMonitor {
     this.isStalled = false;
     this.lastFrameMs = timestampMs;
     this.restartIntervalMs = FRAME_TIMEOUT_MS;
-    this.observation = this.analyzer.addFrame(frame, ego);
+    this.observation = this.analyzer.addFrame(correctTimestamp(frame, timestampMs), ego);
     this.session.setDetectionRequest(this.analyzer.getDetectionRequest(ego, isWarm));
     return this.observation;
   }

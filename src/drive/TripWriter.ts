@@ -1,3 +1,4 @@
+import { clamp } from '../analysis/statistics';
 import { KMH_PER_MPS } from '../analysis/units';
 import type { Clock } from '../devices/Clock';
 import type { Coordinates, LocationFix } from '../devices/LocationProvider';
@@ -42,7 +43,7 @@ export class TripWriter {
   /** Stores the new trip; throws when it cannot. */
   constructor(
     private readonly storage: Storage,
-    clock: Clock,
+    private readonly clock: Clock,
   ) {
     this.startMs = this.flushedMs = clock.getTimestampMs();
     this.timeline = new Timeline(this.startMs, clock.getEpochMs());
@@ -62,13 +63,18 @@ export class TripWriter {
     storage.trips.save(this.record);
   }
 
+  /** A sensor's time can lie a little before the trip's start, or ahead of the clock. */
+  clampToTrip(timestampMs: number): number {
+    return clamp(timestampMs, this.startMs, this.clock.getTimestampMs());
+  }
+
   addRouteFix({ timestampMs, lat, lon, speedMps, accuracyM }: LocationFix): void {
-    const t = this.timeline.toIso(Math.max(timestampMs, this.startMs));
+    const t = this.timeline.toIso(this.clampToTrip(timestampMs));
     this.unsavedPoints.push({ t, lat, lon, speedKmh: convertToKmh(speedMps), accuracyM });
   }
 
   addEvent({ type, timestampMs, magnitude, speedMps, position }: DetectedEvent): void {
-    const t = this.timeline.toIso(timestampMs);
+    const t = this.timeline.toIso(this.clampToTrip(timestampMs));
     this.unsavedEvents.push({
       id: createRecordId(),
       tripId: this.tripId,
