@@ -11,7 +11,9 @@ const POSITION_NOISE_M = 0.5;
 const SPEED_NOISE_MPS = 0.1;
 /** A receiver gives no heading below walking pace. */
 const MIN_HEADING_SPEED_MPS = 0.5;
-/** Standard deviations on each axis with the engine idling, and what the road adds at town speed and above. */
+/**
+ * Standard deviations on each axis with the engine idling, and what the road adds at town speed and above.
+ */
 const IDLE_VIBRATION = { accelMps2: 0.04, gyroRadps: 0.002 };
 const ROAD_VIBRATION = { accelMps2: 0.4, gyroRadps: 0.015 };
 const TOWN_SPEED_MPS = 10;
@@ -60,7 +62,9 @@ const DEFAULT_OPTIONS: VehicleOptions = {
   speedLagMs: 1000,
 };
 
-/** A point-mass vehicle and the sensors of the phone mounted in it. The public fields are the ground truth. */
+/**
+ * A point-mass vehicle and the sensors of the phone mounted in it. The public fields are the ground truth.
+ */
 export class SimulatedVehicle {
   timestampMs: number;
   position: Coordinates;

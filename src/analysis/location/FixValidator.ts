@@ -8,7 +8,9 @@ const MAX_AGE_JITTER_MS = 400;
 /** 300 km/h: beyond any road car in Japan. */
 const MAX_SPEED_MPS = 83;
 
-/** Rejects the fixes that are unusable on their face, and puts the others in strictly increasing time order. */
+/**
+ * Rejects the fixes that are unusable on their face, and puts the others in strictly increasing time order.
+ */
 export class FixValidator {
   private lastTimestampMs = -Infinity;
   private previous = { ageMs: 0, receivedTimestampMs: -Infinity };

@@ -22,7 +22,9 @@ const MAX_MEAN_TO_MEDIAN_RATIO = 2;
 
 /** What the last few raw positions say by themselves: how much they scatter, and how fast they advance. */
 export class FixWindow {
-  /** The deviation of the position noise on each axis, measured because the claimed accuracy is unreliable. */
+  /**
+   * The deviation of the position noise on each axis, measured because the claimed accuracy is unreliable.
+   */
   scatterM = 1;
   private fixes: LocationFix[] = [];
   /** The velocity from each fix to the next, in metres per second. */
@@ -57,7 +59,9 @@ export class FixWindow {
     }
   }
 
-  /** The mean speed over as long as the scatter requires; null until three fixes have arrived without a gap. */
+  /**
+   * The mean speed over as long as the scatter requires; null until three fixes have arrived without a gap.
+   */
   getMeanSpeedMps(): number | null {
     const lastFix = this.fixes.at(-1);
     if (!lastFix || this.steps.length < 2) return null;

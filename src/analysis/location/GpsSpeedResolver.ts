@@ -15,10 +15,15 @@ const MIN_ADVANCE_SHARE = 0.5;
 const MIN_STEADY_SHARE = 0.9;
 /** With more scatter than this, a single step says nothing of the speed. */
 const MAX_STEP_SCATTER_M = 3;
-/** A speed is stuck once the positions are this far short of it: a fixed part and a multiple of the scatter. */
+/**
+ * A speed is stuck once the positions are this far short of it: a fixed part and a multiple of the scatter.
+ */
 const STUCK_SHORTFALL_M = 8;
 const STUCK_SHORTFALL_PER_SCATTER = 6;
-/** Hysteresis: the shortfall is kept up to this multiple of its limit, so that one noisy fix does not clear it. */
+/**
+ * Hysteresis: the shortfall is kept up to this multiple of its limit, so that one noisy fix does not clear
+ * it.
+ */
 const MAX_SHORTFALL_RATIO = 1.5;
 
 export interface GpsSpeed {

@@ -52,7 +52,10 @@ export class Leg {
     shape.lengthM += stepM;
   }
 
-  /** Receiver speeds give the length where they exist; positions bound it across gaps, and replace it without them. */
+  /**
+   * Receiver speeds give the length where they exist; positions bound it across gaps, and replace it without
+   * them.
+   */
   getLengthM(end: LocationFix): number {
     const { start, integratedM, gapErrorM } = this;
     if (!start || !this.isChordValid) return integratedM;

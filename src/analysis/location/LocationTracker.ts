@@ -50,7 +50,10 @@ export class LocationTracker {
     return timestampMs - this.receivedTimestampMs <= FIX_TIMEOUT_MS ? this.reading : null;
   }
 
-  /** The last accepted fix, which is some seconds old while jumps are being rejected; null unless fixes are fresh. */
+  /**
+   * The last accepted fix, which is some seconds old while jumps are being rejected; null unless fixes are
+   * fresh.
+   */
   getPosition(timestampMs: number): LocationFix | null {
     return this.getReading(timestampMs) && this.smoothedFix;
   }

@@ -5,14 +5,19 @@ import { Leg } from './Leg';
 
 /** Beyond the drift of a good fix, yet short enough to follow a street corner. */
 const MIN_LEG_M = 25;
-/** An error of twice the scatter at both ends lengthens a leg by (2 * scatter / length)^2: 1% at this ratio. */
+/**
+ * An error of twice the scatter at both ends lengthens a leg by (2 * scatter / length)^2: 1% at this ratio.
+ */
 const LEG_PER_SCATTER = 20;
-/** A position that moves away while the speed stays under this is drifting. */
-const MIN_DEPARTURE_SPEED_MPS = 1.5;
+/** A position that moves away while the speed stays under this may be drifting. */
+const MIN_DEPARTURE_SPEED_MPS = 3;
 /** No drift goes this far, so a queue that only ever creeps is counted here. */
 const MAX_DRIFT_M = 100;
 
-/** Adds up the trip leg by leg. Nothing counts until the car has left the start of a leg, so rest adds nothing. */
+/**
+ * Adds up the trip leg by leg. Nothing counts until the car has left the start of a leg, so rest adds
+ * nothing.
+ */
 export class Odometer {
   distanceM = 0;
 

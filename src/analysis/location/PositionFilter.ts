@@ -11,7 +11,9 @@ const INITIAL_VELOCITY_DEVIATION_MPS = 15;
 const VELOCITY_VARIANCE_RATE_M2PS3 = 1.5 ** 2;
 /** A receiver's accuracy is mostly a slowly varying offset; about a quarter changes from fix to fix. */
 const ACCURACY_NOISE_SHARE = 0.25;
-/** A reflection lasts for several fixes, so the scatter between neighbours shows only about half of the error. */
+/**
+ * A reflection lasts for several fixes, so the scatter between neighbours shows only about half of the error.
+ */
 const ERROR_PER_SCATTER = 2;
 const MIN_NOISE_M = 1;
 /** Beyond the filter's own uncertainty, no manoeuvre takes a car this far from its predicted position. */
@@ -20,7 +22,9 @@ const JUMP_DEVIATION_COUNT = 3;
 /** The uncertainty grows during a jump, but a fix further away than this has not come back from it. */
 const MAX_RETURN_OFFSET_M = 100;
 
-/** A constant-velocity Kalman filter. East and north have the same uncertainty, so they share a covariance. */
+/**
+ * A constant-velocity Kalman filter. East and north have the same uncertainty, so they share a covariance.
+ */
 export class PositionFilter {
   position: Coordinates;
   private velocity = { eastMps: 0, northMps: 0 };
@@ -40,7 +44,8 @@ export class PositionFilter {
 
   /**
    * Returns false if the fix is a jump, whatever accuracy it claims; the position is then a prediction.
-   * @param speedChangeMps The change in the receiver's speed since its previous fix, which explains a surprise.
+   * @param speedChangeMps The change in the receiver's speed since its previous fix, which explains a
+   * surprise.
    */
   addFix(fix: LocationFix, scatterM: number, speedChangeMps: number): boolean {
     this.covariance.addVariance(VELOCITY, speedChangeMps ** 2);

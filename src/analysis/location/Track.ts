@@ -3,11 +3,18 @@ import { PositionFilter } from './PositionFilter';
 
 /** Any two fixes fit some velocity; the third is the first that can confirm them. */
 const CONFIRMATION_FIX_COUNT = 3;
-/** After this long without a fix the prediction is too loose to expose a jump, so the track is confirmed anew. */
+/**
+ * After this long without a fix the prediction is too loose to expose a jump, so the track is confirmed anew.
+ */
 const OUTAGE_MS = 5000;
-/** A first fix followed by this much silence came from a cache, while the receiver searched for satellites. */
+/**
+ * A first fix followed by this much silence came from a cache, while the receiver searched for satellites.
+ */
 const COLD_START_MS = 15_000;
-/** A reflection lasts seconds. Fixes that disagree with the track for longer are right, and the track is wrong. */
+/**
+ * A reflection lasts seconds. Fixes that disagree with the track for longer are right, and the track is
+ * wrong.
+ */
 const MAX_JUMP_DURATION_MS = 10_000;
 
 /**

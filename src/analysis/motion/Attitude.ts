@@ -19,7 +19,10 @@ const CAMERA_AXIS: Vector3 = { x: 0, y: 0, z: -1 };
 const MAX_MOUNT_YAW_RAD = 35 * RADIANS_PER_DEGREE;
 /** Slope and camber change by about 1.5% in a second of driving. */
 const ROAD_TILT_NOISE_RAD2PS = 0.015 ** 2;
-/** The tilt that a well-sampled gyroscope misses, and the share of any rotation that its scale errors misplace. */
+/**
+ * The tilt that a well-sampled gyroscope misses, and the share of any rotation that its scale errors
+ * misplace.
+ */
 const GYRO_NOISE_FLOOR_RAD2PS = 0.001 ** 2;
 const GYRO_SCALE_ERROR = 0.02;
 /** A few seconds of rest average the gyroscope's noise away. */
@@ -27,7 +30,9 @@ const REST_BIAS_TIME_CONSTANT_S = 2;
 /** No working gyroscope is off by more. */
 const MAX_GYRO_BIAS_RADPS = 0.05;
 
-/** Unit vectors in phone axes. `forward` and `left` are horizontal, so gravity has no component along them. */
+/**
+ * Unit vectors in phone axes. `forward` and `left` are horizontal, so gravity has no component along them.
+ */
 export interface LevelAxes {
   forward: Vector3;
   left: Vector3;
@@ -43,7 +48,8 @@ export function getLevelAxes(up: Vector3, mountYawRad: number): LevelAxes {
 
 /**
  * The directions of gravity and of travel in phone axes. The gyroscope carries them from step to step, and
- * `SpeedFilter` and `LateralFilter` correct them. A tilt error shows as a "leak" of gravity into a level axis.
+ * `SpeedFilter` and `LateralFilter` correct them. A tilt error shows as a "leak" of gravity into a level
+ * axis.
  */
 export class Attitude {
   mountYawRad = 0;
@@ -52,7 +58,9 @@ export class Attitude {
   axes: LevelAxes;
   /** Left is positive. Null without a gyroscope. */
   yawRateRadps: number | null = null;
-  /** The share of the measured rotation that is applied: 0 without a gyroscope, or when vibration swamps it. */
+  /**
+   * The share of the measured rotation that is applied: 0 without a gyroscope, or when vibration swamps it.
+   */
   gyroWeight = 0;
   /** The variance that the last step added to each leak, in (m/s^2)^2. */
   leakVariance = 0;

@@ -11,7 +11,10 @@ export const MAX_WINDOW_MS = 2000;
 const WINDOWS_MS = [MIN_DURATION_MS, 600, 1100, MAX_WINDOW_MS];
 /** A mean with a standard error under this is taken as it is. The longest is reduced by its excess error. */
 const ACCEPTED_ERROR_G = 0.02;
-/** A shorter mean is reduced by this multiple of its excess error: jolts are far from Gaussian, and tried often. */
+/**
+ * A shorter mean is reduced by this multiple of its excess error: jolts are far from Gaussian, and tried
+ * often.
+ */
 const ERROR_COUNT = 6;
 /** A slot that vibration of this many deviations has pulled under the threshold still counts. */
 const SLOT_DEVIATION_COUNT = 2;
@@ -29,7 +32,9 @@ export class AxisSignal {
   private readonly startMs: number;
   private readonly endMs: number;
 
-  /** @param steps Consecutive steps within `MAX_WINDOW_MS / 2` of the moment. Nothing outside them is used. */
+  /**
+   * @param steps Consecutive steps within `MAX_WINDOW_MS / 2` of the moment. Nothing outside them is used.
+   */
   constructor(
     private readonly history: VectorHistory,
     private readonly direction: Vector3,
@@ -86,7 +91,9 @@ export class AxisSignal {
   }
 }
 
-/** The RMS of how far each step sticks out beyond both neighbours. The edges of a manoeuvre do not stick out. */
+/**
+ * The RMS of how far each step sticks out beyond both neighbours. The edges of a manoeuvre do not stick out.
+ */
 function getVibrationG(steps: readonly MotionStep[], direction: Vector3): number {
   const values = steps.map(({ accelMps2 }) => getDotProduct(accelMps2, direction) / GRAVITY_MPS2);
   const squares = values.map((value, index) => {

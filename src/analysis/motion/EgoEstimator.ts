@@ -6,7 +6,10 @@ import type { EgoState } from './EgoState';
 import { MotionTracker, type MotionListener } from './MotionTracker';
 import { validateMotionSample } from './validateMotionSample';
 
-/** Five samples at the slowest rate. After a longer gap the phone may be anywhere, so the estimators start anew. */
+/**
+ * Five samples at the slowest rate. After a longer gap the phone may be anywhere, so the estimators start
+ * anew.
+ */
 const MOTION_TIMEOUT_MS = 1000;
 
 export interface EgoSettings {
@@ -15,11 +18,13 @@ export interface EgoSettings {
 }
 
 /**
- * `onManoeuvre` is called some seconds after an episode has ended. `onShock` is called within about 200 ms of the
- * onset; an `impact` can follow a `minorImpact`.
+ * `onManoeuvre` is called some seconds after an episode has ended. `onShock` is called within about 200 ms of
+ * the onset; an `impact` can follow a `minorImpact`.
  */
 export interface EgoListener extends MotionListener {
-  /** Accepted and smoothed, in time order. The first fixes, and those after an outage, come two fixes late. */
+  /**
+   * Accepted and smoothed, in time order. The first fixes, and those after an outage, come two fixes late.
+   */
   onRouteFix(fix: LocationFix): void;
 }
 

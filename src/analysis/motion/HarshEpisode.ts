@@ -55,7 +55,8 @@ export class HarshEpisode {
 
   private findOnset(step: MotionStep, context: StepContext, signal: AxisSignal): Manoeuvre | null {
     const { type, minSpeedKmh } = this.rule;
-    // Without a fix the speed condition of a turn holds by itself: 0.4 g on a car's tightest circle takes 15 km/h.
+    // Without a fix the speed condition of a turn holds by itself: 0.4 g on a car's tightest circle takes 15
+    // km/h.
     if (minSpeedKmh !== null && context.speedMps !== null && context.speedMps * KMH_PER_MPS <= minSpeedKmh)
       return null;
     const thresholdG = this.rule.thresholdG - ROUNDING_G;

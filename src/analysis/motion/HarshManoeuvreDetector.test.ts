@@ -156,3 +156,8 @@ test('heavy vibration on top of moderate braking is no manoeuvre', () => {
   const drive = startCruise({ motionRateHz: 5, noiseScale: 6, speedKmh: 90 });
   expect(listTypesAfter(drive.accelerate(-0.2, 8000))).toEqual([]);
 });
+
+test("a sharp turn counts before any change of speed has revealed the mount's yaw", () => {
+  const drive = startCruise({ mount: ROTATED_MOUNT, noiseScale: 0 });
+  expect(listTypesAfter(drive.turn(0.43, 1500))).toEqual(['sharpTurn']);
+});

@@ -1,6 +1,7 @@
 import type { Vector3 } from '../../devices/MotionSensor';
+import { clamp } from '../statistics';
 import { GRAVITY_MPS2 } from '../units';
-import { getLevelAxes, type Attitude } from './Attitude';
+import { getLevelAxes, type Attitude, type LevelAxes } from './Attitude';
 import { AxisSignal, MAX_WINDOW_MS } from './AxisSignal';
 import type { Manoeuvre } from './EgoEvents';
 import { HarshEpisode, type StepContext } from './HarshEpisode';
@@ -79,12 +80,29 @@ export class HarshManoeuvreDetector {
     ) {
       pendingRecords.shift();
       const up = normalizeVector(addScaled(record.uncorrectedUp, attitude.totalCorrection, 1));
-      const { forward, left } = getLevelAxes(up, attitude.mountYawRad);
-      if (!this.turnEpisode.isOpen) this.turnSign = getDotProduct(record.step.accelMps2, left) < 0 ? -1 : 1;
+      const axes = getLevelAxes(up, attitude.mountYawRad);
+      const { forward } = axes;
+
       this.judgeRecord(record, this.accelEpisode, forward, up);
       this.judgeRecord(record, this.brakeEpisode, scaleVector(forward, -1), up);
-      this.judgeRecord(record, this.turnEpisode, scaleVector(left, this.turnSign), up);
+      this.judgeRecord(record, this.turnEpisode, this.getTurnDirection(record.step.accelMps2, axes), up);
     }
+  }
+
+  /**
+   * Only a change of speed reveals the mount's yaw. Until then a turn is measured along its own direction, as
+   * far as the yaw's uncertainty allows.
+   */
+  private getTurnDirection(accelMps2: Vector3, { forward, left }: LevelAxes): Vector3 {
+    const leftMps2 = getDotProduct(accelMps2, left);
+    if (!this.turnEpisode.isOpen) this.turnSign = leftMps2 < 0 ? -1 : 1;
+    const limitRad = this.attitude.mountYawDeviationRad;
+    const angleRad = clamp(
+      Math.atan2(getDotProduct(accelMps2, forward), Math.abs(leftMps2)),
+      -limitRad,
+      limitRad,
+    );
+    return addScaled(scaleVector(left, this.turnSign * Math.cos(angleRad)), forward, Math.sin(angleRad));
   }
 
   private judgeRecord(

@@ -35,7 +35,10 @@ export class InertialNavigator {
     return this.standstill.isStationary;
   }
 
-  /** Null until GPS has given a speed, since a quiet phone may be cruising, and again once the error has grown. */
+  /**
+   * Null until GPS has given a speed, since a quiet phone may be cruising, and again once the error has
+   * grown.
+   */
   get speedMps(): number | null {
     return this.lastReading && this.speedFilter.isTrusted ? this.roughSpeedMps : null;
   }

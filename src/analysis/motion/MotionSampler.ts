@@ -3,7 +3,9 @@ import { getSmoothingWeight } from '../statistics';
 import { VectorHistory } from './VectorHistory';
 import { getDotProduct, subtractVectors } from './vectors';
 
-/** A car's body moves at under 2 Hz, so 10 steps a second are enough. A little under 100 ms allows for jitter. */
+/**
+ * A car's body moves at under 2 Hz, so 10 steps a second are enough. A little under 100 ms allows for jitter.
+ */
 const MIN_STEP_MS = 90;
 /** 8 s at 500 Hz, the fastest that Android delivers when another app asks for it. */
 const HISTORY_CAPACITY = 4096;
@@ -19,7 +21,9 @@ export interface MotionStep {
   durationS: number;
   accelMps2: Vector3;
   gyroRadps: Vector3 | null;
-  /** How fast an angle integrated from the gyroscope gains variance, from vibration faster than the sampling. */
+  /**
+   * How fast an angle integrated from the gyroscope gains variance, from vibration faster than the sampling.
+   */
   gyroNoiseRad2ps: number;
 }
 

@@ -9,7 +9,9 @@ import { MountSettleDetector } from './MountSettleDetector';
 import { ShockDetector } from './ShockDetector';
 import { normalizeVector } from './vectors';
 
-/** While the phone is loose, up is the mean reading over this long: a crash is over before it has moved much. */
+/**
+ * While the phone is loose, up is the mean reading over this long: a crash is over before it has moved much.
+ */
 const LOOSE_UP_WINDOW_MS = 1000;
 /** A drop is recognised this long after the phone was let go, at the latest. */
 const DROP_RECOGNITION_MS = 1000;

@@ -87,3 +87,12 @@ test.each([true, false])('an emergency stop does not disturb the mount (gyroscop
   const drive = startCruise({ hasGyroscope, speedKmh: 100 }).accelerate(-0.9, 2500);
   expect(drive.state.isMountDisturbed).toBe(false);
 });
+
+test('without a gyroscope, a phone that wobbles in a hand is no manoeuvre', () => {
+  const drive = startCruise({ hasGyroscope: false });
+  for (const pitchDeg of [-70, -80, -60, -85, -65, -75]) {
+    drive.vehicle.mount = { yawDeg: 0, pitchDeg, rollDeg: 0 };
+    drive.advance(800);
+  }
+  expect(drive.finish().manoeuvres).toEqual([]);
+});

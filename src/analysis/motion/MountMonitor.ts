@@ -17,10 +17,15 @@ import {
 const MAX_QUICK_TILT_RAD = 12 * RADIANS_PER_DEGREE;
 const QUICK_TILT_MS = 1000;
 const NOISE_DEVIATION_COUNT = 4;
-/** The accelerometer must see this share of a tilt, since a slow gyroscope turns a pothole into a rotation. */
+/**
+ * The accelerometer must see this share of a tilt, since a slow gyroscope turns a pothole into a rotation.
+ */
 const MIN_CONFIRMED_SHARE = 0.6;
 const DIRECTION_WINDOW_MS = 400;
-/** A car yaws this fast only on a tight circle, and half its centripetal acceleration there is the least to expect. */
+/**
+ * A car yaws this fast only on a tight circle, and half its centripetal acceleration there is the least to
+ * expect.
+ */
 const MIN_SWIVEL_RATE_RADPS = 0.7;
 const MIN_TURNING_RADIUS_M = 4.5;
 /** A lean of the reading that would otherwise come near to a harsh manoeuvre. */
@@ -32,6 +37,9 @@ const MAX_STEADY_CHANGE_RAD = 3 * RADIANS_PER_DEGREE;
  * gyroscope would normally have seen it already, so with one the evidence must be stronger.
  */
 const MAX_LENGTHENING_SHARE = { withGyroscope: 0.1, withoutGyroscope: 0.25 };
+/** Tyres lean the reading by 45 degrees at most, and a pothole by a little more. A held phone reads 1 g. */
+const MAX_GRIP_ANGLE_RAD = 55 * RADIANS_PER_DEGREE;
+const MAX_HELD_READING_MPS2 = 1.2 * GRAVITY_MPS2;
 /** More than from the steepest climb to the steepest descent: the mount is sagging. */
 const MAX_SLOW_TILT_RAD = 22 * RADIANS_PER_DEGREE;
 /** Hills average out over this time. */
@@ -50,7 +58,10 @@ export class MountMonitor {
 
   constructor(private readonly sampler: MotionSampler) {}
 
-  /** Returns the time from which the phone may have been moving (-Infinity if unknown), or null while it is fixed. */
+  /**
+   * Returns the time from which the phone may have been moving (-Infinity if unknown), or null while it is
+   * fixed.
+   */
   detectMovement(step: MotionStep, up: Vector3): number | null {
     this.ageS += step.durationS;
     const weight = Math.max(
@@ -101,11 +112,14 @@ export class MountMonitor {
     const maxShare = MAX_LENGTHENING_SHARE[gyroRadps ? 'withGyroscope' : 'withoutGyroscope'];
     const isTilted = (accelMps2: Vector3): boolean => {
       const angleRad = Math.min(getAngleRad(accelMps2, up), getAngleRad(accelMps2, usualUp));
-      const lengthening = 1 / Math.cos(Math.min(angleRad, Math.PI / 4)) - 1;
+      const lengthening = 1 / Math.cos(Math.min(angleRad, MAX_GRIP_ANGLE_RAD)) - 1;
       const lengthError = Math.abs(getLength(accelMps2) / this.gravityMps2 - 1);
       return angleRad > MIN_STEADY_TILT_RAD && lengthError < maxShare * lengthening;
     };
     const secondHalf = accelHistory.getRecentMean(STEADY_TILT_MS / 2);
+    const isBeyondGrip =
+      getAngleRad(secondHalf, up) > MAX_GRIP_ANGLE_RAD && getLength(secondHalf) < MAX_HELD_READING_MPS2;
+    if (isBeyondGrip) return true;
     if (!isTilted(secondHalf)) return false;
     const firstHalf = accelHistory.getMean(timestampMs - STEADY_TILT_MS, timestampMs - STEADY_TILT_MS / 2);
     return isTilted(firstHalf) && getAngleRad(firstHalf, secondHalf) < MAX_STEADY_CHANGE_RAD;

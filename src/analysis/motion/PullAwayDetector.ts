@@ -14,10 +14,16 @@ import {
 const PULL_AWAY_SPEED_MPS = 0.3;
 /** Forgetting at this rate keeps a change of load from adding up to a start. */
 const VELOCITY_TIME_CONSTANT_S = 2;
-/** The reading at rest is a mean over this long: at first, and at most, which is slower than the gentlest start. */
+/**
+ * The reading at rest is a mean over this long: at first, and at most, which is slower than the gentlest
+ * start.
+ */
 const BASELINE_S = { initial: 0.5, max: 10 };
 
-/** Notices the car starting to move, seconds before GPS does. It needs no tilt estimate, only the reading at rest. */
+/**
+ * Notices the car starting to move, seconds before GPS does. It needs no tilt estimate, only the reading at
+ * rest.
+ */
 export class PullAwayDetector {
   private velocityMps = ZERO_VECTOR;
   private baselineS = BASELINE_S.initial;

@@ -8,7 +8,10 @@ import { getDotProduct, getHorizontalPart, getLength, subtractVectors } from './
 const MIN_IMPACT_DURATION_MS = 50;
 /** Five samples of a 100 Hz sensor that runs a few per cent fast still count as 50 ms. */
 const DURATION_TOLERANCE_MS = 2.5;
-/** A slow sensor's sample is an instant, not a mean: it is evidence for no longer than a pothole's spike lasts. */
+/**
+ * A slow sensor's sample is an instant, not a mean: it is evidence for no longer than a pothole's spike
+ * lasts.
+ */
 const MAX_SAMPLE_DURATION_MS = 30;
 const IMPACT_VELOCITY_CHANGE_MPS = 8 / KMH_PER_MPS;
 const IMPACT_WINDOW_MS = 150;
@@ -18,7 +21,9 @@ const MINOR_WINDOW_MS = 200;
 /** The acceleration in this period before the onset, such as braking, is not part of the shock. */
 const BASELINE_START_MS = 300;
 const BASELINE_END_MS = 100;
-/** A horizontal 1 g reads 1.41 g with gravity, whereas a phone that is only turned over never reads above 1 g. */
+/**
+ * A horizontal 1 g reads 1.41 g with gravity, whereas a phone that is only turned over never reads above 1 g.
+ */
 const MIN_SHOCK_READING_MPS2 = 1.25 * GRAVITY_MPS2;
 /** Secondary collisions within this time belong to the same crash. */
 const HOLD_OFF_MS = 3000;
@@ -44,7 +49,9 @@ export interface ShockReference {
   isDisturbed: boolean;
 }
 
-/** Finds impacts, minor impacts and dropped phones. It sees every sample, so its usual path allocates nothing. */
+/**
+ * Finds impacts, minor impacts and dropped phones. It sees every sample, so its usual path allocates nothing.
+ */
 export class ShockDetector {
   readonly freeFall = new FreeFallDetector();
 
@@ -141,7 +148,8 @@ export class ShockDetector {
     const impactChangeMps = (getLength(impactMean) * IMPACT_WINDOW_MS) / 1000;
     if (candidate.isOverThreshold && impactChangeMps >= IMPACT_VELOCITY_CHANGE_MPS) return 'impact';
 
-    // Neither braking that continues through a jolt, nor braking that ends with one, is a velocity change of its own.
+    // Neither braking that continues through a jolt, nor braking that ends with one, is a velocity change of
+    // its own.
     const minorMean = getHorizontalPart(history.getRecentMean(MINOR_WINDOW_MS), up);
     const baselineMean = getHorizontalPart(candidate.baselineMps2, up);
     const minorMps2 = Math.min(getLength(minorMean), getLength(subtractVectors(minorMean, baselineMean)));

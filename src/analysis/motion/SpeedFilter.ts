@@ -41,7 +41,9 @@ const MIN_HARD_ACCEL_MPS2 = 2.5;
 /** The speed is trusted for this long after a reading, whatever its deviation. */
 const READING_TIMEOUT_MS = 2500;
 const OUTLIER_DEVIATION_COUNT = 3;
-/** A tilt error is a steady false acceleration: over these seconds it varies by less than a manoeuvre does. */
+/**
+ * A tilt error is a steady false acceleration: over these seconds it varies by less than a manoeuvre does.
+ */
 const STEADY_SECOND_COUNT = 5;
 const MAX_STEADY_RANGE_MPS2 = 2;
 /** An outlier is the error that has built up over about this many seconds. */
@@ -77,7 +79,10 @@ export class SpeedFilter {
     UNKNOWN_SPEED_DEVIATION_MPS,
     INITIAL_LAG_DEVIATION_S,
   ]);
-  /** In x: each step's acceleration plus `totalLeakMps2` at the time, so that later corrections apply to it too. */
+  /**
+   * In x: each step's acceleration plus `totalLeakMps2` at the time, so that later corrections apply to it
+   * too.
+   */
   private readonly accelHistory = new VectorHistory(HISTORY_CAPACITY);
   private totalLeakMps2 = 0;
   private lagS = INITIAL_LAG_S;
@@ -170,7 +175,8 @@ export class SpeedFilter {
     this.wasOutlier = isOutlier;
     if (isGlitch) return;
 
-    // A second outlier is no glitch: the receiver's speed replaces ours, and its next readings may move the tilt.
+    // A second outlier is no glitch: the receiver's speed replaces ours, and its next readings may move the
+    // tilt.
     if (isOutlier) {
       if (wasTrusted && this.checkAccelSteady()) doubtTilt(covariance, errorMps / OUTLIER_AGE_S);
       this.setVelocity(this.velocityMps, UNKNOWN_SPEED_DEVIATION_MPS);

@@ -7,7 +7,9 @@ import type { SpeedFilter } from './SpeedFilter';
 import type { VectorHistory } from './VectorHistory';
 import { VibrationMeter } from './VibrationMeter';
 
-/** For this long after a stop a lagging receiver still reports motion, and after a start it still reports 0. */
+/**
+ * For this long after a stop a lagging receiver still reports motion, and after a start it still reports 0.
+ */
 const MAX_RECEIVER_LAG_MS = 3000;
 /** A speed that no noise at rest reaches: one fix of it is enough. */
 const CERTAIN_MOTION_SPEED_MPS = 1.4;
@@ -67,11 +69,15 @@ export class StandstillDetector {
     }
   }
 
-  /** Returns false if the reading must be ignored, because it only repeats what the motion sensor has overtaken. */
+  /**
+   * Returns false if the reading must be ignored, because it only repeats what the motion sensor has
+   * overtaken.
+   */
   addReading(reading: GpsReading): boolean {
     const { previousReading } = this;
     this.previousReading = reading;
-    // A receiver's speed can stick above 0, which neither the phone's stillness nor the positions then bear out.
+    // A receiver's speed can stick above 0, which neither the phone's stillness nor the positions then bear
+    // out.
     const isStuck =
       this.vibration.isRestProven && (reading.positionSpeedMps ?? Infinity) < MAX_DRIFT_SPEED_MPS;
     const isAtRest = reading.isAtRest || isStuck;
@@ -102,7 +108,9 @@ export class StandstillDetector {
     return speedMps < CONFIRMED_STOP_SPEED_MPS + toleranceMps;
   }
 
-  /** Other evidence can outweigh the inertial speed, which may have gone wrong and needs the rest to recover. */
+  /**
+   * Other evidence can outweigh the inertial speed, which may have gone wrong and needs the rest to recover.
+   */
   private checkInertialOverruled(reading: GpsReading | null): boolean {
     const { isQuiet, isQuietConclusive, quietMs } = this.vibration;
     if (!reading?.speed)

@@ -6,7 +6,8 @@ const ENTRY_LENGTH = 4;
 
 /**
  * The recent course of a vector signal, kept as running integrals in a ring buffer, so that the mean over any
- * interval costs the same and adding a sample allocates nothing. A sample holds from the previous timestamp to its own.
+ * interval costs the same and adding a sample allocates nothing. A sample holds from the previous timestamp
+ * to its own.
  */
 export class VectorHistory {
   /** -Infinity while empty. */
@@ -14,6 +15,7 @@ export class VectorHistory {
 
   private readonly entries: Float64Array;
   private entryCount = 0;
+  private writeOffset = 0;
   private integralX = 0;
   private integralY = 0;
   private integralZ = 0;
@@ -33,7 +35,9 @@ export class VectorHistory {
     this.addEntry(timestampMs);
   }
 
-  /** The mean over the part of the interval that is held, or the nearest value if none is. Needs one sample. */
+  /**
+   * The mean over the part of the interval that is held, or the nearest value if none is. Needs one sample.
+   */
   getMean(startMs: number, endMs: number): Vector3 {
     const oldestMs = this.getField(this.getOldestIndex(), 0);
     const toMs = clamp(endMs, oldestMs + 1, this.endMs);
@@ -55,7 +59,9 @@ export class VectorHistory {
 
   private addEntry(timestampMs: number): void {
     const { entries } = this;
-    const offset = (this.entryCount++ % this.capacity) * ENTRY_LENGTH;
+    const offset = this.writeOffset;
+    this.writeOffset = offset + ENTRY_LENGTH === entries.length ? 0 : offset + ENTRY_LENGTH;
+    this.entryCount++;
     entries[offset] = timestampMs;
     entries[offset + 1] = this.integralX;
     entries[offset + 2] = this.integralY;

@@ -4,7 +4,10 @@ import { getDotProduct } from './vectors';
 
 /** One cycle of a car body's bounce. */
 const WINDOW_MS = 1000;
-/** Mounts differ fivefold in how much they shake, so quiet is a share of this one's median vibration in motion. */
+/**
+ * Mounts differ fivefold in how much they shake, so quiet is a share of this one's median vibration in
+ * motion.
+ */
 const QUIET_SHARE = 0.25;
 const INITIAL_MOVING_MPS2 = 0.4;
 /** From a stiff mount on new asphalt to a loose one on a broken road. */
@@ -37,7 +40,9 @@ export class VibrationMeter {
     return this.cruiseQuietShare <= MAX_CRUISE_QUIET_SHARE;
   }
 
-  /** True once this mount has been seen to shake in motion, and has since been still for longer than a lull. */
+  /**
+   * True once this mount has been seen to shake in motion, and has since been still for longer than a lull.
+   */
   get isRestProven(): boolean {
     return this.cruiseS >= CRUISE_TIME_CONSTANT_S && this.isQuietConclusive && this.quietMs >= MAX_LULL_MS;
   }

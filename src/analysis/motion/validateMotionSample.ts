@@ -9,7 +9,9 @@ const MAX_GYRO_SQUARED = 150 ** 2;
 /** 300 years. Beyond it a number no longer resolves the interval between samples. */
 const MAX_TIMESTAMP_MS = 1e13;
 
-/** Returns null for a sample that no sensor can have measured. An impossible rotation alone is set to null. */
+/**
+ * Returns null for a sample that no sensor can have measured. An impossible rotation alone is set to null.
+ */
 export function validateMotionSample(sample: MotionSample): MotionSample | null {
   const { timestampMs, accelMps2, gyroRadps } = sample;
   // Each comparison is false for NaN.

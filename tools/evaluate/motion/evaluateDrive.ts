@@ -31,7 +31,13 @@ export function evaluateDrive(directory: string, report: Report, targets: DriveT
       potholesMs.some((potholeMs) => Math.abs(potholeMs - timestampMs) <= POTHOLE_TOLERANCE_MS) &&
       !(type === 'hardBrake' && checkBrakeConfirmed(drive.fixes, timestampMs)),
   );
+  const { states } = runEstimator(drive);
   const results = [
+    createCountResult(
+      'states with a disturbed mount',
+      states.filter((state) => state.isMountDisturbed).length,
+      0,
+    ),
     createCountResult('clips from shocks', report.clips.length, 0),
     targets.hasRealManoeuvres
       ? createCountResult('events caused by potholes', potholeEvents.length, 0, report.events.length)
@@ -40,7 +46,7 @@ export function evaluateDrive(directory: string, report: Report, targets: DriveT
   if (targets.maxDistanceErrorShare !== null) {
     results.push(
       scoreDistance(report.trip.distanceM, drive.fixes, drive.reference, targets.maxDistanceErrorShare),
-      ...scoreSpeed(runEstimator(drive).states, drive.reference),
+      ...scoreSpeed(states, drive.reference),
     );
   }
   return results.map((result) => ({ subject: path.basename(directory), ...result }));

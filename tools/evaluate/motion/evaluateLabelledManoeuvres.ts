@@ -7,7 +7,10 @@ import { runEstimator } from './runEstimator';
 
 const UPRIGHT = { yawDeg: 0, pitchDeg: 0, rollDeg: 0 };
 
-/** These trips are in earth axes with no heading, so they can show false shocks but not the kind of a manoeuvre. */
+/**
+ * These trips are in earth axes with no heading, so they can show false shocks but not the kind of a
+ * manoeuvre.
+ */
 export function evaluateLabelledManoeuvres(directory: string): MetricResult[] {
   const shocks = readdirSync(directory).flatMap((name) => {
     const samples = readDrive(path.join(directory, name)).samples.map(({ timestampMs, accelMps2 }) => ({

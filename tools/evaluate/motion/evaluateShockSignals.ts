@@ -17,7 +17,9 @@ const SENSOR_RANGES_G = [8, 16];
 const SAMPLING_PHASES = [0, 0.25, 0.5, 0.75];
 /** The calm before and after a crash pulse. */
 const PADDING_MS = 2000;
-/** The drops were recorded with the phone held flat; the second mount turns them into a fall from a dashboard. */
+/**
+ * The drops were recorded with the phone held flat; the second mount turns them into a fall from a dashboard.
+ */
 const DROP_MOUNTS: Mount[] = [
   { yawDeg: 0, pitchDeg: -90, rollDeg: 0 },
   { yawDeg: 0, pitchDeg: 0, rollDeg: 0 },

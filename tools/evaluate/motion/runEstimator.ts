@@ -13,8 +13,6 @@ export interface SensorLog {
 }
 
 export interface EstimatorOutput {
-  distanceM: number;
-  route: LocationFix[];
   manoeuvres: Manoeuvre[];
   shocks: Shock[];
   states: (EgoState & { timestampMs: number })[];
@@ -22,9 +20,9 @@ export interface EstimatorOutput {
 
 /** Plays a log that starts near time 0 into an estimator with default settings. */
 export function runEstimator({ samples, fixes }: SensorLog): EstimatorOutput {
-  const output: EstimatorOutput = { distanceM: 0, route: [], manoeuvres: [], shocks: [], states: [] };
+  const output: EstimatorOutput = { manoeuvres: [], shocks: [], states: [] };
   const estimator = new EgoEstimator(DEFAULT_SETTINGS, {
-    onRouteFix: (fix) => output.route.push(fix),
+    onRouteFix: () => {},
     onManoeuvre: (manoeuvre) => output.manoeuvres.push(manoeuvre),
     onShock: (shock) => output.shocks.push(shock),
   });
@@ -39,5 +37,5 @@ export function runEstimator({ samples, fixes }: SensorLog): EstimatorOutput {
     else estimator.addFix(input, input.timestampMs);
   }
   estimator.finish();
-  return { ...output, distanceM: estimator.distanceM };
+  return output;
 }

@@ -56,7 +56,10 @@ export function scoreManoeuvres(manoeuvres: Manoeuvre[], reference: ReferenceSam
   return score;
 }
 
-/** Runs of samples that satisfy `isInside`. A run that closely follows another, or starts in its hold-off, joins it. */
+/**
+ * Runs of samples that satisfy `isInside`. A run that closely follows another, or starts in its hold-off,
+ * joins it.
+ */
 function findSpans(
   reference: ReferenceSample[],
   isInside: (sample: ReferenceSample) => boolean,

@@ -56,7 +56,9 @@ export function speedUpDrive(drive: ReferenceDrive, factor: number, mount: Mount
   };
 }
 
-/** Up is the mean reading, and forward the direction that follows the reference's longitudinal acceleration. */
+/**
+ * Up is the mean reading, and forward the direction that follows the reference's longitudinal acceleration.
+ */
 function toVehicleAxes({ samples, reference }: ReferenceDrive): MotionSample[] {
   const referenceHistory = createReferenceHistory(reference);
   const up = normalizeVector(
