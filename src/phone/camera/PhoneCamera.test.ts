@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import type { CameraListener } from '../../devices/Camera';
 import type { Box, DetectionFrame } from '../../devices/Detection';
 import { getScaledSizes } from '../../analysis/vision/getScaledSizes';
@@ -91,6 +92,30 @@ describe('the detector worklet, run from its serialised code', () => {
   });
 });
 
+describe('frames', () => {
+  const SCREEN_ORIENTATIONS = ['up', 'down', 'left', 'right'] as const;
+
+  describe.each(PLATFORMS)('on %s', (platform) => {
+    test.each(SCREEN_ORIENTATIONS)('reach the model upright when the screen is %s', async (orientation) => {
+      const { devices, session } = await openCamera(
+        platform,
+        ({ camera }) => (camera.screenOrientation = orientation),
+      );
+      expect(devices.diagnostics.getRecentErrors()).toEqual([]);
+      expect(session.isDetectorAvailable).toBe(true);
+    });
+  });
+
+  test.each([
+    ['android', 29, { pixelFormat: 'native', enablePhysicalBufferRotation: false }],
+    ['android', 28, { pixelFormat: 'yuv', enablePhysicalBufferRotation: true }],
+    ['ios', '26.0', { pixelFormat: 'yuv', enablePhysicalBufferRotation: true }],
+  ] as const)('on %s %s are requested as %j', async (platform, version, options) => {
+    const { phone } = await openCamera(platform, () => Object.assign(Platform, { Version: version }));
+    expect(phone.camera.frameOutput.options).toMatchObject(options);
+  });
+});
+
 describe('the model', () => {
   test.each(PLATFORMS)('loads from a local file, on the CPU, on %s', async (platform) => {
     const { phone } = await openCamera(platform);
@@ -159,6 +184,16 @@ describe('opening', () => {
     const { phone } = await openCamera();
     const options = { modes: ['AF'], adaptiveness: 'locked', autoResetAfter: null };
     expect(phone.camera.controller.focusTo).toHaveBeenCalledWith({ x: 0.5, y: 0.5 }, options);
+  });
+
+  test('succeeds on iOS while a permission prompt is still fading out', async () => {
+    const { phone, devices, waitFor, advanceBy } = startPhone('ios');
+    phone.system.setAppState('inactive');
+    const opening = devices.camera.open(createListener());
+    await advanceBy(400);
+    phone.system.setAppState('active');
+    await waitFor(opening);
+    expect(phone.camera.isRunning).toBe(true);
   });
 
   test('rejects without the camera permission', async () => {

@@ -66,7 +66,7 @@ export class PhoneCamera implements Camera {
     const frames = (this.frames ??= new FrameStream());
     cleanups.push(() => this.previewStore.setState({ output: null }));
     const { controller, videoOutput } = await startCapture({
-      frameOutput: frames.output,
+      frames,
       cleanups,
       onPreviewCreated: (output) => this.previewStore.setState({ output }),
       onInterrupted,

@@ -33,6 +33,13 @@ test('reports the finish only once the file is final', async () => {
   expect(onFinished.mock.calls).toEqual([[null]]);
 });
 
+test('disposes the library’s recorder when its file is final', async () => {
+  const { phone, startRecording, advanceBy } = await openRecorder();
+  (await startRecording()).stop();
+  await advanceBy(200);
+  expect(phone.camera.videoOutput.undisposedRecorderCount).toBe(0);
+});
+
 test('passes on the error that ends a recording', async () => {
   const { phone, onFinished, startRecording, advanceBy } = await openRecorder();
   await startRecording();
@@ -61,6 +68,7 @@ test('rejects a recording that ends before it starts', async () => {
   phone.camera.videoOutput.createRecorder.mockResolvedValueOnce({
     startRecording: (onRecordingFinished) => new Promise(() => onRecordingFinished()),
     stopRecording: jest.fn(),
+    dispose: jest.fn(),
   });
   await expect(startRecording()).rejects.toThrow('ended before it started');
   expect(onFinished).not.toHaveBeenCalled();

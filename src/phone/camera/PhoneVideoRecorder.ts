@@ -71,6 +71,8 @@ export class PhoneVideoRecorder implements VideoRecorder {
         resolve(error);
       };
     });
+    // On Android a recorder owns a thread and retains the callbacks that refer to it, so it is never collected.
+    void finished.then(() => recorder.dispose());
 
     // Android never settles the start of a recording whose camera stops before its first frame.
     const started = recorder.startRecording(() => reportFinished(null), reportFinished);

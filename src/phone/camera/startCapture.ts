@@ -1,16 +1,17 @@
+import { AppState } from 'react-native';
 import {
   CommonDynamicRanges,
   CommonResolutions,
   VisionCamera,
   type CameraController,
-  type CameraFrameOutput,
   type CameraOrientation,
-  type CameraOutput,
   type CameraPreviewOutput,
   type CameraVideoOutput,
 } from 'react-native-vision-camera';
 import { awaitWithTimeout } from '../timers';
 import type { CleanupStack } from './CleanupStack';
+import type { FrameStream } from './FrameStream';
+import { isSideways } from './isSideways';
 
 /** At 30 or 25 fps, LED traffic lights on 60 or 50 Hz mains can record as dark. */
 const TARGET_FPS = 28;
@@ -19,19 +20,26 @@ const VIDEO_BITS_PER_SECOND = 8_000_000;
 const ORIENTATION_TIMEOUT_MS = 2_000;
 
 interface CaptureOptions {
-  frameOutput: CameraFrameOutput;
+  frames: FrameStream;
   cleanups: CleanupStack;
   /** Called before the camera starts, since attaching a view later restarts Android's streams. */
   onPreviewCreated(previewOutput: CameraPreviewOutput): void;
   onInterrupted(error: Error): void;
 }
 
-function isLandscape(orientation: CameraOrientation): boolean {
-  return orientation === 'left' || orientation === 'right';
+/** iOS is inactive until a permission prompt has faded out, and VisionCamera reads no orientation meanwhile. */
+function waitWhileInactive(): Promise<void> {
+  if (AppState.currentState !== 'inactive') return Promise.resolve();
+  return new Promise((resolve) => {
+    const subscription = AppState.addEventListener('change', () => {
+      subscription.remove();
+      resolve();
+    });
+  });
 }
 
-/** Keeps `outputs` upright for the screen. A quarter turn changes the frame size, which ends the session. */
-function followScreenOrientation(outputs: CameraOutput[], options: CaptureOptions): Promise<void> {
+/** Keeps video and frames upright for the screen. A quarter turn changes the frame size, which ends the session. */
+function followScreenOrientation(videoOutput: CameraVideoOutput, options: CaptureOptions): Promise<void> {
   const manager = VisionCamera.createOrientationManager('interface');
   options.cleanups.push(() => manager.stopOrientationUpdates());
   let initial: CameraOrientation | null = null;
@@ -39,22 +47,24 @@ function followScreenOrientation(outputs: CameraOutput[], options: CaptureOption
     // Reports the current orientation first. On iOS, `currentOrientation` is unset until then.
     manager.startOrientationUpdates((orientation) => {
       initial ??= orientation;
-      if (isLandscape(orientation) !== isLandscape(initial)) {
+      if (isSideways(orientation) !== isSideways(initial)) {
         options.onInterrupted(new Error(`The screen turned from ${initial} to ${orientation}`));
         return;
       }
-      for (const output of outputs) output.outputOrientation = orientation;
+      videoOutput.outputOrientation = orientation;
+      options.frames.setScreenOrientation(orientation);
       resolve();
     });
   });
 }
 
-/** Connects the back camera to a preview, a silent video output and `frameOutput`, and starts it. */
+/** Connects the back camera to a preview, a silent video output and `frames`, and starts it. */
 export async function startCapture(
   options: CaptureOptions,
 ): Promise<{ controller: CameraController; videoOutput: CameraVideoOutput }> {
-  const { frameOutput, cleanups, onPreviewCreated, onInterrupted } = options;
+  const { frames, cleanups, onPreviewCreated, onInterrupted } = options;
   if (VisionCamera.cameraPermissionStatus !== 'authorized') throw new Error('The camera is not permitted');
+  await awaitWithTimeout(waitWhileInactive(), ORIENTATION_TIMEOUT_MS, 'the app to become active');
 
   const previewOutput = VisionCamera.createPreviewOutput();
   onPreviewCreated(previewOutput);
@@ -65,12 +75,12 @@ export async function startCapture(
     // The persistent recorder's file is unreadable after the process is killed.
     enablePersistentRecorder: false,
   });
-  const oriented = followScreenOrientation([videoOutput, frameOutput], options);
+  const oriented = followScreenOrientation(videoOutput, options);
   await awaitWithTimeout(oriented, ORIENTATION_TIMEOUT_MS, 'the screen orientation');
 
   const session = await VisionCamera.createCameraSession(false);
   cleanups.push(() => session.dispose());
-  // iOS lets an output belong to one session only, and the next session reuses `frameOutput`.
+  // iOS lets an output belong to one session only, and the next session reuses the frame output.
   cleanups.push(() => session.configure([]));
   cleanups.push(() => session.stop());
   for (const subscription of [
@@ -83,7 +93,7 @@ export async function startCapture(
   const [controller] = await session.configure([
     {
       input: 'back',
-      outputs: [previewOutput, videoOutput, frameOutput].map((output) => ({ output, mirrorMode: 'off' })),
+      outputs: [previewOutput, videoOutput, frames.output].map((output) => ({ output, mirrorMode: 'off' })),
       // In order of priority. Stabilisation crops and shifts the image, which falsifies distances.
       constraints: [
         { resolutionBias: videoOutput },

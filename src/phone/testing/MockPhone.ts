@@ -12,6 +12,8 @@ import { MockViews } from './libraries/MockViews';
 import { MockVisionCamera } from './libraries/MockVisionCamera';
 import { MockWorklets } from './libraries/MockWorklets';
 
+const SYSTEM_VERSIONS = { android: 36, ios: '26.0' };
+
 let currentPhone: MockPhone;
 
 /** Every native library, mocked over one simulated phone. The libraries resolve to the newest instance. */
@@ -40,6 +42,7 @@ export class MockPhone {
 
   static install(platform: PlatformName): MockPhone {
     Platform.OS = platform;
+    Object.defineProperty(Platform, 'Version', { value: SYSTEM_VERSIONS[platform], writable: true });
     // The adapters' error log also writes to the console; tests read the log.
     jest.spyOn(console, 'warn').mockImplementation(() => undefined);
     currentPhone = new MockPhone(platform);

@@ -15,6 +15,8 @@ import type { MockFrame, MockVisionCamera } from './MockVisionCamera';
 
 const STRIPE_WIDTH_PX = 12;
 const CAR_SCORE = 0.7;
+/** The clockwise turn that the resizer's shader applies, by `Frame.orientation`. */
+const SHADER_ROTATIONS_DEG = { up: 0, right: 90, down: 180, left: 270 };
 
 /** Red and blue hold each pixel's position in the frame, and green stripes give it daylight's contrast. */
 function drawPositions({ width, height }: ResizerOptions): Float32Array {
@@ -42,6 +44,8 @@ class MockResizer {
   resize(frame: MockFrame): object {
     if (this.detector.resizeError) throw this.detector.resizeError;
     if (this.isDisposed || frame.isDisposed || this.isOutputInUse) throw new Error('The resizer was misused');
+    const isUpright = SHADER_ROTATIONS_DEG[frame.orientation] === frame.uprightRotationDeg;
+    if (!isUpright) throw new Error('The resized frame would not be upright');
     this.isOutputInUse = true;
     const { buffer } = (this.pixels ??= drawPositions(this.options));
     return { getPixelBuffer: () => buffer, dispose: () => (this.isOutputInUse = false) };
@@ -109,7 +113,9 @@ export class MockDetector {
   projectLead(): Box | null {
     const distanceM = this.hardware.drive.leadDistanceM;
     if (distanceM === null || !this.camera.lastFrame) return null;
-    const { width, height } = this.camera.lastFrame;
+    const frame = this.camera.lastFrame;
+    const [width, height] =
+      frame.uprightRotationDeg % 180 === 0 ? [frame.width, frame.height] : [frame.height, frame.width];
     const halfAngleRad = (this.hardware.fieldOfViewDeg * RADIANS_PER_DEGREE) / 2;
     const geometry = {
       widthPx: width,

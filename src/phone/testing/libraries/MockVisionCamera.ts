@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import type {
   CameraOrientation,
   CameraSessionConnection,
@@ -12,6 +13,11 @@ import type { Hardware } from '../Hardware';
 import { addListener } from './addListener';
 import { getStorePath } from './MockFileSystem';
 
+/** CameraX's `rotationDegrees`, the clockwise turn that makes a back camera's buffer upright, by target orientation. */
+const BUFFER_ROTATIONS_DEG = { up: 90, right: 0, down: 270, left: 180 } as const;
+/** VisionCamera's name for each `rotationDegrees`. */
+const FRAME_ORIENTATIONS = { 0: 'up', 90: 'left', 180: 'down', 270: 'right' } as const;
+
 export class MockFrame {
   isDisposed = false;
 
@@ -19,6 +25,9 @@ export class MockFrame {
     readonly width: number,
     readonly height: number,
     readonly timestamp: number,
+    readonly orientation: CameraOrientation,
+    /** The clockwise turn that makes the pixels upright for the screen. */
+    readonly uprightRotationDeg: number,
   ) {}
 
   dispose(): void {
@@ -40,6 +49,7 @@ class MockFrameOutput {
 class MockVideoOutput {
   outputOrientation: CameraOrientation = 'up';
   readonly encoder: SimulatedVideoRecorder;
+  undisposedRecorderCount = 0;
   readonly setOutputSettings = jest.fn(async () => undefined);
 
   constructor(
@@ -51,12 +61,14 @@ class MockVideoOutput {
 
   readonly createRecorder = jest.fn(async ({ filePath = '' }: RecorderSettings) => {
     let recording: VideoRecording | undefined;
+    this.undisposedRecorderCount += 1;
     return {
       startRecording: async (onFinished: () => void, onError: (error: Error) => void) => {
         const onEnd = (error: Error | null): void => (error ? onError(error) : onFinished());
         recording = await this.encoder.startRecording(getStorePath(filePath), onEnd);
       },
       stopRecording: async () => recording?.stop(),
+      dispose: () => (this.undisposedRecorderCount -= 1),
     };
   });
 }
@@ -106,7 +118,7 @@ export class MockVisionCamera {
     let unsubscribe: (() => void) | undefined;
     return {
       startOrientationUpdates: (onChanged: (orientation: CameraOrientation) => void) => {
-        queueMicrotask(() => onChanged(this.screenOrientation));
+        if (AppState.currentState !== 'inactive') queueMicrotask(() => onChanged(this.screenOrientation));
         unsubscribe = this.orientationChanges.subscribe(onChanged);
       },
       stopOrientationUpdates: () => unsubscribe?.(),
@@ -134,8 +146,18 @@ export class MockVisionCamera {
     const { clock, platform, sleepTimeMs } = this.hardware;
     const uptimeMs = clock.getTimestampMs() - sleepTimeMs;
     const timestamp = platform === 'ios' ? uptimeMs / 1e3 : uptimeMs * 1e6;
-    const isPortrait = ['up', 'down'].includes(this.frameOutput.outputOrientation);
-    this.lastFrame = isPortrait ? new MockFrame(720, 1280, timestamp) : new MockFrame(1280, 720, timestamp);
+    this.lastFrame = this.createFrame(timestamp);
     this.frameOutput.onFrame(this.lastFrame);
+  }
+
+  private createFrame(timestamp: number): MockFrame {
+    const { options, outputOrientation } = this.frameOutput;
+    const targetDeg = BUFFER_ROTATIONS_DEG[outputOrientation];
+    const uprightDeg = BUFFER_ROTATIONS_DEG[this.screenOrientation];
+    if (!options.enablePhysicalBufferRotation) {
+      return new MockFrame(1280, 720, timestamp, FRAME_ORIENTATIONS[targetDeg], uprightDeg);
+    }
+    const [width, height] = targetDeg % 180 === 0 ? [1280, 720] : [720, 1280];
+    return new MockFrame(width, height, timestamp, 'up', (uprightDeg - targetDeg + 360) % 360);
   }
 }
