@@ -32,6 +32,16 @@ test('plays in silent mode, over lowered music', async () => {
   );
 });
 
+test.each([
+  ['android', 1],
+  ['ios', 2],
+] as const)('on %s two sounds set the audio mode %i times', async (platform, callCount) => {
+  const { phone, devices, waitFor } = startPhone(platform);
+  await waitFor(devices.speaker.playTone('warning'));
+  await waitFor(devices.speaker.speak('Brake!', 'en'));
+  expect(phone.audio.setAudioModeAsync).toHaveBeenCalledTimes(callCount);
+});
+
 test('still speaks when the audio mode cannot be set', async () => {
   const { phone, devices, waitFor } = startPhone('ios');
   phone.audio.setAudioModeAsync.mockRejectedValue(new Error('In a call'));

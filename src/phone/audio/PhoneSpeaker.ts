@@ -20,6 +20,7 @@ export class PhoneSpeaker implements Speaker {
   private playback: Playback | null = null;
   private tonePlayer: TonePlayer | null = null;
   private speechPlayer: SpeechPlayer | null = null;
+  private isAudioModeSet = false;
   private releaseTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly errorLog: ErrorLog) {}
@@ -61,13 +62,23 @@ export class PhoneSpeaker implements Speaker {
     }
   }
 
-  /** Needed before every sound, because playing a clip changes iOS's audio category. A failure is no reason for silence. */
-  private configureSession(): Promise<void> {
-    return setAudioModeAsync({
-      playsInSilentMode: true,
-      interruptionMode: 'duckOthers',
-      shouldPlayInBackground: true,
-    }).catch((error) => this.errorLog.add('Audio mode', error));
+  /**
+   * iOS needs this before every sound, because playing a clip changes its audio category. Android gets it once,
+   * because there it also switches the speakerphone on, and an alert can sound while a call rings.
+   */
+  private async configureSession(): Promise<void> {
+    if (this.isAudioModeSet && Platform.OS === 'android') return;
+    try {
+      await setAudioModeAsync({
+        playsInSilentMode: true,
+        interruptionMode: 'duckOthers',
+        shouldPlayInBackground: true,
+      });
+      this.isAudioModeSet = true;
+    } catch (error) {
+      // A failure is no reason for silence.
+      this.errorLog.add('Audio mode', error);
+    }
   }
 
   /** iOS keeps other audio lowered until the session is deactivated. On Android the call would disable tones. */
