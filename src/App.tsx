@@ -7,10 +7,18 @@ import type { Devices } from './devices/Devices';
 
 type Launch = { services: Services } | { error: unknown };
 
+/**
+ * Android remounts the app in the same JavaScript runtime when it recreates the activity, as after a change of
+ * text size. New services would leave a drive running without a screen, and recover its trip as interrupted.
+ */
+const servicesByDevices = new WeakMap<Devices, Services>();
+
 /** Creating the services opens storage, which throws when it is unreadable or from a newer version. */
 function launchServices(devices: Devices): Launch {
   try {
-    return { services: createServices(devices) };
+    const services = servicesByDevices.get(devices) ?? createServices(devices);
+    servicesByDevices.set(devices, services);
+    return { services };
   } catch (error) {
     return { error };
   }

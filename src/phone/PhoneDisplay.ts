@@ -13,6 +13,7 @@ const KEEP_AWAKE_TAG = 'drive';
 const DIMMED_BRIGHTNESS = 0.1;
 
 export class PhoneDisplay implements Display {
+  private isKeptAwake = false;
   private isDimmed = false;
   /** The user's brightness while the screen is dimmed, otherwise null. */
   private userBrightness: number | null = null;
@@ -25,9 +26,11 @@ export class PhoneDisplay implements Display {
   ) {
     // iOS dims the whole phone, and ignores a restore once the app is in the background.
     AppState.addEventListener('change', () => this.setDimmed(this.isDimmed));
+    AppState.addEventListener('change', (state) => state === 'active' && this.renewKeepAwake());
   }
 
   setKeepAwake(isKeptAwake: boolean): void {
+    this.isKeptAwake = isKeptAwake;
     void this.enqueue('Keep awake', () =>
       isKeptAwake ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
     );
@@ -55,6 +58,13 @@ export class PhoneDisplay implements Display {
       isLandscape = [LANDSCAPE_LEFT, LANDSCAPE_RIGHT].includes(await ScreenOrientation.getOrientationAsync());
     });
     return isLandscape ? 'landscape' : 'portrait';
+  }
+
+  /** A recreated Android activity has a new window, and the library flags a window only when a tag is first activated. */
+  private renewKeepAwake(): void {
+    if (!this.isKeptAwake) return;
+    this.setKeepAwake(false);
+    this.setKeepAwake(true);
   }
 
   private async dim(): Promise<void> {

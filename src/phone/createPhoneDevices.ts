@@ -29,7 +29,10 @@ export function createPhoneDevices(): Devices {
   const files = new PhoneFileStore(directories.files);
   const camera = new PhoneCamera(files, errorLog);
   return {
-    language: getLanguage(),
+    // When the language changes, Android recreates the activity and keeps the JavaScript runtime.
+    get language() {
+      return getLanguage();
+    },
     clock: phoneClock,
     camera,
     motion: phoneMotionSensor,

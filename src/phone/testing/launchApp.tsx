@@ -38,7 +38,24 @@ function loadRootComponent(): ComponentType {
 
 /** The app as index.ts registers it, operated only through its screens and the simulated phone. */
 export class LaunchedApp {
-  constructor(readonly phone: MockPhone) {}
+  constructor(
+    readonly phone: MockPhone,
+    private readonly Root: ComponentType,
+  ) {}
+
+  async mount(): Promise<void> {
+    render(<this.Root />, { wrapper: TestWindow });
+    await this.advanceBy(SETTLE_DURATION_MS);
+  }
+
+  /** As Android does after a visit to the system settings that changed the text size or the language. */
+  async recreateActivity(): Promise<void> {
+    await act(async () => this.phone.system.setAppState('background'));
+    screen.unmount();
+    this.phone.screen.isKeptAwake = false;
+    this.phone.system.setAppState('active');
+    await this.mount();
+  }
 
   async advanceBy(durationMs: number): Promise<void> {
     for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= RENDER_STEP_MS) {
@@ -101,10 +118,8 @@ export async function launchApp(
   const phone = MockPhone.install(platform);
   phone.hardware.video = video;
   arrange?.(phone);
-  const Root = loadRootComponent();
-  render(<Root />, { wrapper: TestWindow });
-  const app = new LaunchedApp(phone);
-  await app.advanceBy(SETTLE_DURATION_MS);
+  const app = new LaunchedApp(phone, loadRootComponent());
+  await app.mount();
   return app;
 }
 
