@@ -9,13 +9,12 @@ const JAPANESE_WEEKDAYS = '月火水木金土日';
  */
 const LUXON_OPTIONS = { locale: 'en-US' };
 
-/** An ISO 8601 string, or milliseconds since the epoch. It is shown in the phone's time zone. */
+/** An ISO 8601 time with its offset, or milliseconds since the epoch. It is shown in the phone's time zone. */
 export type Instant = string | number;
 
 function toDateTime(instant: Instant): DateTime {
-  return typeof instant === 'string'
-    ? DateTime.fromISO(instant, LUXON_OPTIONS)
-    : DateTime.fromMillis(instant, LUXON_OPTIONS);
+  // `DateTime.fromISO` takes several times as long on Hermes, and a list formats dozens of times at once.
+  return DateTime.fromMillis(new Date(instant).getTime(), LUXON_OPTIONS);
 }
 
 function formatJapaneseDay(date: DateTime): string {
@@ -50,7 +49,7 @@ export function formatDate(instant: Instant, language: Language): string {
   return language === 'ja' ? `${date.year}年${formatJapaneseDay(date)}` : date.toFormat('ccc d LLL yyyy');
 }
 
-/** `January 2027`, `2027年1月`. Also accepts a month such as `2027-01`. */
+/** `January 2027`, `2027年1月` */
 export function formatMonth(instant: Instant, language: Language): string {
   return toDateTime(instant).toFormat(language === 'ja' ? 'yyyy年L月' : 'LLLL yyyy');
 }

@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Video from 'lucide-react-native/icons/video';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { type AccessibilityProps, View } from 'react-native';
 import { MIN_DIAGNOSIS_DISTANCE_M } from '../../analysis/diagnosis/computeScores';
 import { useServices } from '../../app/ServicesContext';
@@ -33,7 +33,7 @@ interface TripRowProps extends Pick<AccessibilityProps, 'accessibilityActions' |
 }
 
 /** Opens the trip's details. It has no side margins of its own. */
-export function TripRow({
+export const TripRow = memo(function TripRow({
   trip,
   title,
   time,
@@ -105,7 +105,7 @@ export function TripRow({
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', minHeight: SIZE.tripRow, paddingVertical: SPACING.sm },

@@ -1,3 +1,4 @@
+import type { Clip } from '../../../storage/recordSchemas';
 import type { TripMark } from './TripMark';
 
 interface SplitMarks {
@@ -14,21 +15,18 @@ function getRank(mark: TripMark): number {
 }
 
 /** An impact and its clip share one disc. */
-function isImpactWithClip(mark: TripMark, marks: TripMark[]): boolean {
+function isImpactWithClip(mark: TripMark, impactClips: Clip[]): boolean {
   if (mark.type !== 'event' || mark.event.type !== 'impact') return false;
   const { t } = mark.event;
-  return marks.some(
-    (other) =>
-      other.type === 'clip' &&
-      other.clip.cause === 'impact' &&
-      other.clip.startAt <= t &&
-      t <= other.clip.endAt,
-  );
+  return impactClips.some(({ startAt, endAt }) => startAt <= t && t <= endAt);
 }
 
 /** Each rank gets discs as a whole while there is room; impacts get as many as fit. Interruptions get neither. */
 export function splitMarks(marks: TripMark[], maxDiscCount: number): SplitMarks {
-  const drawn = marks.filter((mark) => mark.type !== 'interruption' && !isImpactWithClip(mark, marks));
+  const impactClips = marks.flatMap((mark) =>
+    mark.type === 'clip' && mark.clip.cause === 'impact' ? mark.clip : [],
+  );
+  const drawn = marks.filter((mark) => mark.type !== 'interruption' && !isImpactWithClip(mark, impactClips));
   const ranked = [0, 1, 2].flatMap((rank) => drawn.filter((mark) => getRank(mark) === rank));
   const firstDot = ranked[maxDiscCount];
   const overflowRank = firstDot ? getRank(firstDot) : 0;
