@@ -109,8 +109,7 @@ export class Whereabouts {
       const isLocked = speedLock.update(estimator.getState(timestampMs), timestampMs);
       this.publishPosition(estimator.getPosition(timestampMs), isLocked);
     };
-    const watchdog = new SensorWatchdog(location, clock, LOCATION_TIMEOUT_MS, (fix) => {
-      const timestampMs = clock.getTimestampMs();
+    const watchdog = new SensorWatchdog(location, clock, LOCATION_TIMEOUT_MS, (fix, timestampMs) => {
       estimator.addFix(fix, timestampMs);
       if (timestampMs - fix.timestampMs <= MAX_REGION_FIX_AGE_MS) this.publishRegion(findRegion(fix));
       publish();

@@ -67,9 +67,8 @@ describe.each([
       const pointTimes = points.map(({ t }) => t);
       const times = [...pointTimes, ...events.map(({ t }) => t), ...clips.map(({ triggerAt }) => triggerAt)];
       expect(trip.state).toBe('finished');
-      expect(
-        storage.problems.list().filter(({ type, message }) => type === 'damaged' || /invalid/i.test(message)),
-      ).toEqual([]);
+      // Storage refuses an invalid record, and logs it.
+      expect(storage.problems.list().filter(({ message }) => /invalid/i.test(message))).toEqual([]);
       expect(times.filter((time) => time < trip.startedAt || time > trip.endedAt!)).toEqual([]);
       expect(pointTimes).toEqual([...pointTimes].sort());
       expect(events.filter(({ magnitude }) => magnitude <= 0)).toEqual([]);

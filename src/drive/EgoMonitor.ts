@@ -21,11 +21,11 @@ export class EgoMonitor {
   constructor({ clock, motion, location }: DriveDevices, settings: Settings, listener: EgoListener) {
     const estimator = new EgoEstimator(settings, listener);
     this.estimator = estimator;
-    this.motion = new SensorWatchdog(motion, clock, MOTION_TIMEOUT_MS, (sample) =>
-      estimator.addMotionSample(correctTimestamp(sample, clock.getTimestampMs())),
+    this.motion = new SensorWatchdog(motion, clock, MOTION_TIMEOUT_MS, (sample, arrivalMs) =>
+      estimator.addMotionSample(correctTimestamp(sample, arrivalMs)),
     );
-    this.location = new SensorWatchdog(location, clock, LOCATION_TIMEOUT_MS, (fix) =>
-      estimator.addFix(fix, clock.getTimestampMs()),
+    this.location = new SensorWatchdog(location, clock, LOCATION_TIMEOUT_MS, (fix, arrivalMs) =>
+      estimator.addFix(fix, arrivalMs),
     );
   }
 

@@ -21,16 +21,18 @@ export class SensorWatchdog<Sample> {
     private readonly sensor: Sensor<Sample>,
     private readonly clock: Clock,
     private readonly timeoutMs: number,
-    private readonly onSample: (sample: Sample) => void,
+    private readonly onSample: (sample: Sample, arrivalMs: number) => void,
   ) {}
 
   start(): void {
     this.stop();
     this.extendDeadline();
     this.unsubscribe = this.sensor.subscribe((sample) => {
+      // Read once: on the phone each reading is a native call, and samples come 200 times a second.
+      const arrivalMs = this.clock.getTimestampMs();
       this.isStalled = false;
-      this.extendDeadline();
-      this.onSample(sample);
+      this.extendDeadline(arrivalMs);
+      this.onSample(sample, arrivalMs);
     });
   }
 
@@ -45,7 +47,7 @@ export class SensorWatchdog<Sample> {
     this.start();
   }
 
-  extendDeadline(): void {
-    this.deadlineMs = this.clock.getTimestampMs() + this.timeoutMs;
+  extendDeadline(fromMs = this.clock.getTimestampMs()): void {
+    this.deadlineMs = fromMs + this.timeoutMs;
   }
 }
