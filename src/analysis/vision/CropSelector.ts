@@ -21,7 +21,7 @@ const FAR_ZOOM_SPEED_MPS = 13;
 const SEARCH_DISTANCE_M = 30;
 
 /** A box this large has room to grow and a steady size; a narrower view would only hide its neighbours. */
-const MAX_BOX_SIZE_PX = 96;
+const MAX_BOX_SIZE_PX = 88;
 /** Zooming in waits for this margin, so that the zoom does not alternate. */
 const ZOOM_IN_MARGIN = 1.15;
 /** While the lead is no threat, one frame in this many is a wide one, for vehicles cutting in close. */

@@ -12,6 +12,8 @@ const EXIT_OFFSET_PER_M = 0.015;
 const CUT_IN_LOOKAHEAD_S = 0.3;
 /** A car is under 15 px wide in the narrowest crop beyond this. */
 const MAX_DISTANCE_M = 100;
+/** A real lead comes this near only from further away. What appears here is our bonnet, or a lorry's flank. */
+const MIN_ENTRY_DISTANCE_M = 2.5;
 /** A box below this average is more often a false one than a vehicle. */
 const MIN_CONFIDENCE = 0.35;
 /** A weaker box neither displaces the lead nor draws the crop away from it. */
@@ -28,9 +30,10 @@ function isOncoming(track: Track, ego: EgoState): boolean {
   return closingSpeedMps > ONCOMING_SPEED_RATIO * ego.speedMps + ONCOMING_SPEED_MPS;
 }
 
-function isEnteringPath({ offsetM, offsetRateMps }: Track): boolean {
+function isEnteringPath({ offsetM, offsetRateMps, face }: Track): boolean {
   const nextOffsetM = offsetM + offsetRateMps * CUT_IN_LOOKAHEAD_S;
   return (
+    face.nominalDistanceM > MIN_ENTRY_DISTANCE_M &&
     Math.abs(nextOffsetM) < ENTRY_OFFSET_M &&
     Math.abs(offsetM) < EXIT_OFFSET_M &&
     Math.abs(offsetRateMps) < CROSSING_SPEED_MPS

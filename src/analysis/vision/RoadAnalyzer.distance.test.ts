@@ -60,6 +60,16 @@ describe('the lead', () => {
     ).toBeNull();
   });
 
+  test('is not the flank of a lorry beside us', () => {
+    const editFrame: Traffic['editFrame'] = ({ detections }) =>
+      detections.push({
+        box: { left: 0.35, top: 0.05, right: 0.95, bottom: 0.95 },
+        vehicleClass: 'truck',
+        confidence: 0.6,
+      });
+    expect(measureError(5, { geometry: LANDSCAPE, speedKmh: 0, editFrame })).toBeLessThan(0.04);
+  });
+
   test('passes to the next car when it cuts out', () => {
     const placeVehicles = ({ timeS }) => [placeCar(20, { leftM: Math.min(3.3, timeS) }), placeCar(45)];
     expect(measureError(45, { placeVehicles, durationS: 6 })).toBeLessThan(0.04);

@@ -37,7 +37,10 @@ function findCandidates(boxes: Float32Array, scores: Float32Array): Detection[] 
   return candidates.sort((a, b) => b.confidence - a.confidence).slice(0, MAX_CANDIDATE_COUNT);
 }
 
-/** Averaging by squared score gives steadier edges than keeping the best candidate alone. */
+/**
+ * Averaging by squared score gives steadier edges than keeping the best candidate alone. A van or a pickup
+ * splits its score between car and truck, so the second class adds to the confidence.
+ */
 function mergeCandidates(best: Detection, members: Detection[]): Detection {
   'worklet';
   const box = { left: 0, top: 0, right: 0, bottom: 0 };
@@ -49,7 +52,9 @@ function mergeCandidates(best: Detection, members: Detection[]): Detection {
     box.right += weight * member.box.right;
     box.bottom += weight * member.box.bottom;
   }
-  return { box, vehicleClass: best.vehicleClass, confidence: best.confidence };
+  const rival = members.find((member) => member.vehicleClass !== best.vehicleClass);
+  const support = rival ? (1 - best.confidence) * (rival.confidence - MIN_SCORE) : 0;
+  return { box, vehicleClass: best.vehicleClass, confidence: best.confidence + support };
 }
 
 /** Vehicles in the model's outputs, most confident first, with boxes as fractions of the model's input. */

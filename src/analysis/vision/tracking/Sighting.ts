@@ -40,6 +40,10 @@ export function isWidthCut(sighting: Sighting): boolean {
   return sighting.isLeftCut || sighting.isRightCut;
 }
 
+export function isHeightCut(sighting: Sighting): boolean {
+  return sighting.isTopCut || sighting.isBottomCut;
+}
+
 function hasArea({ box, confidence }: Detection): boolean {
   const isFinite = Number.isFinite(box.left + box.top + box.right + box.bottom + confidence);
   return isFinite && box.right > box.left && box.bottom > box.top;

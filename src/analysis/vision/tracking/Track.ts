@@ -109,7 +109,8 @@ export class Track implements TrackedVehicle {
   /** The last box, moved and scaled to the present. */
   getPredictedBox(): Box {
     const { left, top, right, bottom } = this.sighting.box;
-    const growth = this.sightedDistanceM / this.range.distanceM;
+    // A doubtful track's rate is mostly noise, and would lead it to ever less likely boxes.
+    const growth = this.confidence >= RELIABLE_CONFIDENCE ? this.sightedDistanceM / this.range.distanceM : 1;
     const centreX = (left + right) / 2 + this.boxVelocityXPerS * Math.min(this.unseenS, RELIABLE_UNSEEN_S);
     const centreY = (top + bottom) / 2;
     const halfWidth = (growth * (right - left)) / 2;

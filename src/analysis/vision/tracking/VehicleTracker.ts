@@ -26,12 +26,16 @@ const STATIONARY_TIMEOUT_S = 2.5;
 const MAX_SHIFT_X = 0.8;
 const MAX_SHIFT_Y = 1;
 const MAX_LOG_GROWTH = 0.35;
+/** A lorry's load is in its box in one frame and not in the next, so height counts for less than width. */
+const HEIGHT_WEIGHT = 0.25;
 /** A weak box may well be false, so it must fit closely. */
 const WEAK_BOX_MAX_COST = 0.6;
 /** Confirmed tracks match first, so that a stray duplicate cannot take their sightings. */
 const UNCONFIRMED_COST = 0.5;
-/** An unseen track whose box coincides with a seen one's is a second track on the same vehicle. */
+/** Two boxes that overlap this much are the same vehicle. */
 const DUPLICATE_MIN_IOU = 0.5;
+/** A vehicle would hide a smaller one that fills this much of its box. */
+const SEEN_THROUGH_MIN_SHARE = 0.3;
 
 /** Under 1 when the two boxes can be the same vehicle. */
 function getMatchCost(predicted: Box, seen: Box): number {
@@ -40,7 +44,9 @@ function getMatchCost(predicted: Box, seen: Box): number {
   const shiftX = (predicted.left + predicted.right - seen.left - seen.right) / 2 / width;
   if (Math.abs(shiftX) >= MAX_SHIFT_X) return Infinity;
   const shiftY = (predicted.top + predicted.bottom - seen.top - seen.bottom) / 2 / height;
-  const logGrowth = Math.log(getArea(seen) / getArea(predicted)) / 2;
+  const logGrowth =
+    (1 - HEIGHT_WEIGHT) * Math.abs(Math.log(width / (predicted.right - predicted.left))) +
+    HEIGHT_WEIGHT * Math.abs(Math.log(height / (predicted.bottom - predicted.top)));
   return Math.hypot(shiftX / MAX_SHIFT_X, shiftY / MAX_SHIFT_Y, logGrowth / MAX_LOG_GROWTH);
 }
 
@@ -48,6 +54,16 @@ function getMatchCost(predicted: Box, seen: Box): number {
 function isSameOutline(a: Box, b: Box): boolean {
   const edgeShift = Math.abs(a.left - b.left) + Math.abs(a.right - b.right);
   return edgeShift < SAME_OUTLINE_MAX_SHIFT * (a.right - a.left) && getIntersectionArea(a, b) > 0;
+}
+
+/** True when `seen` shows that no other vehicle is at `unseen`. A larger, nearer vehicle may only hide it. */
+function isDisplacedBy(unseen: Box, seen: Box): boolean {
+  const isSeenThrough =
+    getArea(seen) < getArea(unseen) &&
+    getIntersectionArea(seen, unseen) > SEEN_THROUGH_MIN_SHARE * getArea(unseen);
+  return (
+    isSeenThrough || isSameOutline(seen, unseen) || getIntersectionOverUnion(seen, unseen) > DUPLICATE_MIN_IOU
+  );
 }
 
 /** The sideways distance from straight ahead, in units of the vehicle's own height. */
@@ -97,10 +113,7 @@ export class VehicleTracker {
     if (track.unseenS === 0) return false;
     const box = track.getPredictedBox();
     return this.tracks.some(
-      (other) =>
-        other.unseenS === 0 &&
-        other.isConfirmed &&
-        getIntersectionOverUnion(other.sighting.box, box) > DUPLICATE_MIN_IOU,
+      (other) => other.unseenS === 0 && other.isConfirmed && isDisplacedBy(box, other.sighting.box),
     );
   }
 

@@ -1,8 +1,9 @@
 import { clamp } from '../../statistics';
-import { isWidthCut, type Sighting } from './Sighting';
+import { getBoxJitter } from './getBoxJitter';
+import { isHeightCut, isWidthCut, type Sighting } from './Sighting';
 
 /** Cars run from a kei car's 1.48 m to about 1.9 m in width, and from 1.3 to 2 m in height. */
-const CAR_WIDTH_M = 1.7;
+export const CAR_WIDTH_M = 1.7;
 const CAR_HEIGHT_M = 1.58;
 const WIDTH_SIGMA = 0.07;
 const HEIGHT_SIGMA = 0.11;
@@ -17,13 +18,6 @@ const SIDE_SIGMA = 0.5;
 /** In a picture, a vehicle's outline is drawn by its wheels and roof, which lie ahead of its bumper. */
 const OUTLINE_INSET_M = 0.7;
 
-/** Repeatability of a box's size: 0.6% under 8 m and 2.3% beyond 25 m, plus about an input pixel. */
-const JITTER_PER_M = 0.001;
-const MIN_JITTER = 0.012;
-const MAX_JITTER = 0.023;
-const JITTER_PX = 0.7;
-/** A box cut in both directions only bounds the size. */
-const CUT_BOX_JITTER = 0.15;
 /** A vehicle keeps its shape, so a box whose shape is off by more than this has a wrong edge. */
 const SHAPE_TOLERANCE = 0.08;
 
@@ -57,7 +51,7 @@ export function measureRearFace(
 ): RearFace {
   const { left, top, right, bottom } = sighting.slopes;
   const hasWidth = !isWidthCut(sighting);
-  const hasHeight = !sighting.isTopCut && !sighting.isBottomCut;
+  const hasHeight = !isHeightCut(sighting);
   const knownAspectRatio = expected?.aspectRatio ?? CAR_ASPECT_RATIO;
 
   const sideRatio = LENGTH_RATIO * Math.max(0, left - headingRad, headingRad - right);
@@ -78,11 +72,9 @@ export function measureRearFace(
   const outlineDistanceM = isWidthRight ? ifWidthIsRightM : ifHeightIsRightM;
   const nominalDistanceM = Math.max(outlineDistanceM - insetM, outlineDistanceM / 2);
 
-  const boxJitter =
-    hasWidth || hasHeight ? clamp(JITTER_PER_M * nominalDistanceM, MIN_JITTER, MAX_JITTER) : CUT_BOX_JITTER;
   return {
     nominalDistanceM,
-    jitter: Math.hypot(boxJitter, (JITTER_PX * sighting.pixelSlope) / width, shapeError / 2),
+    jitter: Math.hypot(getBoxJitter(sighting, nominalDistanceM), shapeError / 2),
     bearing: isAnchoredRight ? right - edgeToCentre : left + edgeToCentre,
     aspectRatio: hasWidth && hasHeight ? height / width : null,
     sideRatio,
