@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { joinJapanesePhrases } from '../i18n/joinJapanesePhrases';
 import type { ColorToken } from '../theme/colors';
 import { MAX_FONT_SCALE, type TextVariant, TYPOGRAPHY } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
@@ -20,11 +21,19 @@ export function Text({
   align,
   isTabular = false,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  // Joiners must not reach the clipboard.
+  const content = useMemo(
+    () => (typeof children === 'string' && !props.selectable ? joinJapanesePhrases(children) : children),
+    [children, props.selectable],
+  );
   return (
     <NativeText
+      // A speech engine must get the text without joiners, which would split its words.
+      aria-label={content === children ? undefined : String(children)}
       maxFontSizeMultiplier={MAX_FONT_SCALE[variant]}
       style={[
         TYPOGRAPHY[variant],
@@ -34,6 +43,8 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {content}
+    </NativeText>
   );
 }

@@ -93,7 +93,7 @@ export const adviceMessages = defineMessages(
     },
     call: (contact, number, reason) => `${contact}、${number}に電話。${reason}`,
     insurerMissing: '番号は保険証券にあります。メニューで登録すると、ここから発信できます。',
-    dialFailed: (number) => `電話アプリを開けませんでした。${number} に直接おかけください。`,
+    dialFailed: (number) => `電話アプリを開けませんでした。${number}に直接おかけください。`,
     sources: '参考にした資料',
     unchecked: 'この記事は、公的な資料との照合を行っていません。',
     disclaimer:

@@ -24,8 +24,7 @@ export const appMessages = defineMessages(
     },
     storageFailure: {
       title: 'データを開けませんでした',
-      message:
-        'データは削除されていません。\n空き容量を確保し、アプリを更新してから\nもう一度お試しください。',
+      message: 'データは削除されていません。\n空き容量を確保し、アプリを更新してからもう一度お試しください。',
     },
     screenFailure: {
       title: '問題が発生しました',

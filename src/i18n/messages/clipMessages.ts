@@ -100,7 +100,7 @@ export const clipMessages = defineMessages(
     deleteClip: '映像を削除',
     deleteTitle: 'この映像を削除しますか？',
     getDeleteMessage: (time: string) =>
-      `${time}の映像をアプリから削除します。運転の記録と、写真に保存した映像は残ります。元に戻すことはできません。`,
+      `${time}の映像をアプリから削除します。運転の記録と、写真に保存した映像は残ります。\n元には戻せません。`,
     deleteFailed: '削除できませんでした。もう一度試すか、アプリを再起動してください。',
     report: {
       getTitle: (cause: string) => `ドライブレコーダーの記録：${cause}`,

@@ -82,7 +82,7 @@ export const diagnosticsMessages = defineMessages(
       hint: '縦に立てて静止すると、Yは約+9.8です。',
     },
     phone: {
-      title: '本体',
+      title: '端末',
       thermalState: '温度',
       thermalStates: { nominal: '正常', fair: 'やや高温', serious: '高温', critical: '非常に高温' },
       call: '通話',

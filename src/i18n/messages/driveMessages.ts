@@ -110,7 +110,7 @@ export const driveMessages = defineMessages(
     },
     alerts: {
       collision: 'ブレーキ！',
-      closeFollow: '車間注意',
+      closeFollow: '接近注意',
       leadDeparture: '前の車が発進',
       impact: '衝撃を検知',
       clipRefusedLowStorage: '空き容量不足で録画できません',
@@ -123,12 +123,12 @@ export const driveMessages = defineMessages(
     notices: {
       call: '通話中のため一時停止中',
       background: 'バックグラウンドで一時停止中',
-      heat: '本体が高温です\n冷えるまでカメラを停止します',
+      heat: '端末が高温です\n冷えるまでカメラを停止します',
       cameraTaken: 'カメラを使えません\n再接続しています…',
       writeFailed: '運転の記録を保存できません\n空き容量を確認してください',
       recorderStalled: '録画が止まりました\n再起動しています…',
       framesStalled: '前の車の警告が止まりました\n再起動しています…',
-      mountMoved: '本体が動きました\n警告を一時停止中',
+      mountMoved: '端末が動きました\n警告を一時停止中',
       motionStalled: 'センサーが止まっています\n衝撃を検知できません',
       cameraNotPermitted: 'カメラが許可されていません\n警告と録画は行いません',
       detectorUnavailable: '前の車の警告は使えません',

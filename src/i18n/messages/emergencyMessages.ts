@@ -42,14 +42,14 @@ export const emergencyMessages = defineMessages(
     },
     callingPauses: '通話中は録画を一時停止します。',
     getDialerError: (number: string) =>
-      `この端末では発信できません。\nほかの電話から ${number} にかけてください。`,
+      `この端末では発信できません。\nほかの電話から${number}にかけてください。`,
     readToDispatcher: '通報時に伝える現在地',
     getLastKnownLabel: (time: string) => `最後に確認した位置（${time}）`,
     getRegionName: (name: string) => name,
     formatCoordinates: (lat: number, lon: number) =>
       `${lat < 0 ? '南緯' : '北緯'}${Math.abs(lat).toFixed(4)} ${lon < 0 ? '西経' : '東経'}${Math.abs(lon).toFixed(4)}`,
     noLocation: '現在地を取得できません',
-    noLocationHint: '交差点名やキロポスト、電柱・自販機の\n住所表示を伝えてください。',
+    noLocationHint: '交差点名やキロポスト、電柱・自販機の住所表示を伝えてください。',
     stepsTitle: '今すぐすること',
     steps: [
       { title: '安全な場所に停める', hint: 'ハザードを点け、車道から離れる' },

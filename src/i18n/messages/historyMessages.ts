@@ -30,7 +30,7 @@ export const historyMessages = defineMessages(
     emptyTitle: '運転の記録はまだありません',
     emptyMessage: 'ルートやスコア、映像がここに残ります。',
     noClipsTitle: '映像のある記録はありません',
-    noClipsMessage: '衝撃を検知したときや録画ボタンを\n押したときに、映像を保存します。',
+    noClipsMessage: '衝撃を検知したときや録画ボタンを押したときに、映像を保存します。',
     showAllTrips: 'すべての記録を表示',
     recentTitle: '過去30日間',
     getTripsLabel: () => '運転回数',

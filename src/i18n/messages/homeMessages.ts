@@ -48,7 +48,7 @@ export const homeMessages = defineMessages(
       speechFailed: '読み上げできませんでした。端末の設定で日本語の音声を追加してください。',
     },
     gps: {
-      ready: 'GPS 準備完了',
+      ready: 'GPS準備完了',
       searching: 'GPSを検索中',
       unavailable: '位置情報が必要です',
       starting: '開始しています…',

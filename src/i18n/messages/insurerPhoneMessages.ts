@@ -39,7 +39,7 @@ export const insurerPhoneMessages = defineMessages(
       misplacedSymbol: '「+」と「#」は先頭にだけ使えます。',
       foreignNumber: '日本の番号を入力してください。使える国番号は +81 だけです。',
       invalidPrefix: '0120 や 03 などの市外局番、+81、または # から入力してください。',
-      tooShort: '桁が足りません。10桁か11桁、\nまたは # と4桁で入力してください。',
+      tooShort: '桁が足りません。10桁か11桁、または # と4桁で入力してください。',
       tooLong: '桁が多すぎます。内線を付けずに、番号を1つだけ入力してください。',
     },
   },

@@ -98,7 +98,7 @@ export const tripMessages = defineMessages(
     deleteTitle: 'この記録を削除しますか？',
     getDeleteMessage: (startTime: string | null, clipCount: number) => {
       const contents = clipCount === 0 ? 'ルートとスコア' : `ルート、スコア、映像${clipCount}件`;
-      return `${startTime ? `${startTime}の` : 'この'}運転の${contents}を削除します。元に戻すことはできません。`;
+      return `${startTime ? `${startTime}の` : 'この'}運転の${contents}を削除します。\n元には戻せません。`;
     },
     unknownDate: '日時不明',
     deleteFailed: '削除できませんでした。もう一度試すか、アプリを再起動してください。',
