@@ -1,5 +1,6 @@
 import type { Language } from '../../devices/Speaker';
 import type { FacilityType } from '../facilities/Facility';
+import { EMERGENCY_NUMBERS } from '../phoneNumber/emergencyNumbers';
 
 /** In the order of the chips. */
 export const ADVICE_CATEGORIES = [
@@ -27,8 +28,7 @@ export type Localized<Value> = Record<Language, Value>;
 export type Contact = keyof typeof CONTACT_NUMBERS | 'insurer';
 
 export const CONTACT_NUMBERS = {
-  police: '110',
-  fireAndAmbulance: '119',
+  ...EMERGENCY_NUMBERS,
   roadEmergency: '#9910',
   /** Unlike JAF's short code #8139, it has no character that a dialler could refuse in a URL. */
   jaf: '0570-00-8139',

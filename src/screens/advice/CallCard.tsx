@@ -1,5 +1,5 @@
 import Phone from 'lucide-react-native/icons/phone';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../app/ServicesContext';
@@ -7,8 +7,10 @@ import { Icon } from '../../components/Icon';
 import { InlineError } from '../../components/InlineError';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useExternalUrl } from '../../components/useExternalUrl';
 import { type ArticleCall, CONTACT_NUMBERS } from '../../content/advice/AdviceArticle';
 import { createTelUrl } from '../../content/phoneNumber/createTelUrl';
+import { EMERGENCY_NUMBERS } from '../../content/phoneNumber/emergencyNumbers';
 import { adviceMessages } from '../../i18n/messages/adviceMessages';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useMessages } from '../../i18n/useMessages';
@@ -19,11 +21,11 @@ export function CallCard({ call: { contact, reason } }: { call: ArticleCall }): 
   const styles = useStyles();
   const messages = useMessages(adviceMessages);
   const language = useLanguage();
-  const { devices, storage } = useServices();
+  const { storage } = useServices();
   const insurerPhone = useStore(storage.settings, (settings) => settings.insurerPhone);
-  const [hasFailed, setHasFailed] = useState(false);
+  const { openUrl, hasFailed } = useExternalUrl();
   const number = contact === 'insurer' ? insurerPhone : CONTACT_NUMBERS[contact];
-  const isEmergency = contact === 'police' || contact === 'fireAndAmbulance';
+  const isEmergency = contact in EMERGENCY_NUMBERS;
 
   const texts = (
     <View style={styles.texts}>
@@ -33,9 +35,7 @@ export function CallCard({ call: { contact, reason } }: { call: ArticleCall }): 
       {number === null ? (
         <Text variant="callout">{messages.insurerMissing}</Text>
       ) : (
-        <Text variant="title2" isTabular>
-          {number}
-        </Text>
+        <Text variant="title2">{number}</Text>
       )}
       <Text variant="callout" color="textSecondary">
         {reason[language]}
@@ -50,15 +50,11 @@ export function CallCard({ call: { contact, reason } }: { call: ArticleCall }): 
     );
   }
 
-  const openDialler = (): void => {
-    setHasFailed(false);
-    devices.externalApps.openUrl(createTelUrl(number)).catch(() => setHasFailed(true));
-  };
   return (
     <>
       <Touchable
         aria-label={messages.call(messages.contacts[contact], number, reason[language])}
-        onPress={openDialler}
+        onPress={() => openUrl(createTelUrl(number))}
         style={styles.card}
       >
         {texts}

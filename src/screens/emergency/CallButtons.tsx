@@ -11,34 +11,39 @@ import { Icon } from '../../components/Icon';
 import { InlineError } from '../../components/InlineError';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useExternalUrl } from '../../components/useExternalUrl';
 import { createTelUrl } from '../../content/phoneNumber/createTelUrl';
+import { EMERGENCY_NUMBERS } from '../../content/phoneNumber/emergencyNumbers';
 import { emergencyMessages } from '../../i18n/messages/emergencyMessages';
 import { useMessages } from '../../i18n/useMessages';
 import { createStyles } from '../../theme/createStyles';
 import { RADIUS, SIZE, SPACING } from '../../theme/metrics';
 
-const POLICE_NUMBER = '110';
-const AMBULANCE_NUMBER = '119';
-
 export function CallButtons({ isCompact }: { isCompact: boolean }): ReactElement {
-  const { devices, storage } = useServices();
+  const { storage } = useServices();
   const styles = useStyles();
   const messages = useMessages(emergencyMessages);
   const insurerPhone = useStore(storage.settings, (settings) => settings.insurerPhone);
-  const [undialledNumber, setUndialledNumber] = useState<string | null>(null);
+  const { openUrl, hasFailed } = useExternalUrl();
+  const [dialledNumber, setDialledNumber] = useState('');
 
   function openDialer(number: string): void {
-    setUndialledNumber(null);
-    devices.externalApps.openUrl(createTelUrl(number)).catch(() => setUndialledNumber(number));
+    setDialledNumber(number);
+    openUrl(createTelUrl(number));
   }
 
   const shared = { isCompact, onPress: openDialer };
   return (
     <View style={styles.buttons}>
-      {undialledNumber && <InlineError message={messages.getDialerError(undialledNumber)} />}
+      {hasFailed && <InlineError message={messages.getDialerError(dialledNumber)} />}
       <View style={styles.services}>
-        <ServiceButton icon={Siren} label={messages.police} number={POLICE_NUMBER} {...shared} />
-        <ServiceButton icon={Ambulance} label={messages.ambulance} number={AMBULANCE_NUMBER} {...shared} />
+        <ServiceButton icon={Siren} label={messages.police} number={EMERGENCY_NUMBERS.police} {...shared} />
+        <ServiceButton
+          icon={Ambulance}
+          label={messages.ambulance}
+          number={EMERGENCY_NUMBERS.fireAndAmbulance}
+          {...shared}
+        />
       </View>
       {insurerPhone && (
         <Touchable
@@ -49,9 +54,7 @@ export function CallButtons({ isCompact }: { isCompact: boolean }): ReactElement
           <Icon icon={Shield} />
           <View style={styles.insurerLabels}>
             <Text variant={isCompact ? 'headline' : 'title3'}>{messages.insurer}</Text>
-            <Text color="textSecondary" isTabular>
-              {insurerPhone}
-            </Text>
+            <Text color="textSecondary">{insurerPhone}</Text>
           </View>
           <Icon icon={Phone} size={22} isFilled strokeWidth={0} />
         </Touchable>

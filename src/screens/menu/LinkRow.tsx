@@ -1,8 +1,8 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { type ReactElement, useState } from 'react';
-import { useServices } from '../../app/ServicesContext';
+import type { ReactElement } from 'react';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
+import { useExternalUrl } from '../../components/useExternalUrl';
 import { menuMessages } from '../../i18n/messages/menuMessages';
 import { useMessages } from '../../i18n/useMessages';
 import { RowError } from './RowError';
@@ -16,15 +16,8 @@ interface LinkRowProps {
 
 /** Opens `url` in the external browser. */
 export function LinkRow({ title, subtitle, url, isDisabled }: LinkRowProps): ReactElement {
-  const { devices } = useServices();
   const messages = useMessages(menuMessages);
-  const [hasFailed, setHasFailed] = useState(false);
-
-  function openLink(): void {
-    setHasFailed(false);
-    devices.externalApps.openUrl(url).catch(() => setHasFailed(true));
-  }
-
+  const { openUrl, hasFailed } = useExternalUrl();
   return (
     <>
       <Row
@@ -33,7 +26,7 @@ export function LinkRow({ title, subtitle, url, isDisabled }: LinkRowProps): Rea
         subtitle={subtitle}
         isDisabled={isDisabled}
         trailing={<Icon icon={ExternalLink} color="outline" size={20} />}
-        onPress={openLink}
+        onPress={() => openUrl(url)}
       />
       <RowError message={hasFailed ? messages.linkFailed : null} />
     </>

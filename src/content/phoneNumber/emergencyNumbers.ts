@@ -1,0 +1,2 @@
+/** The same everywhere in Japan. */
+export const EMERGENCY_NUMBERS = { police: '110', fireAndAmbulance: '119' };
