@@ -18,7 +18,7 @@ interface ReadingProps {
 export function Reading({ title, value, subtitle, isAbnormal }: ReadingProps): ReactElement {
   const { needsAttention } = useMessages(diagnosticsMessages);
   const warning = isAbnormal && (
-    <View role="img" aria-label={needsAttention}>
+    <View accessible role="img" aria-label={needsAttention}>
       <Icon icon={TriangleAlert} color="caution" size={18} />
     </View>
   );

@@ -69,9 +69,12 @@ test('a short press does not stop the drive', async () => {
   expect(drive.store.getState().session?.store.getState().phase).toBe('running');
 });
 
-test.each(['longPress', 'accessibilityAction'])('a %s on Stop drive opens the summary', async (eventName) => {
-  const { devices, navigation } = await renderDrive();
-  fireEvent(screen.getByRole('button', { name: 'Stop drive' }), eventName);
-  await act(() => devices.clock.advanceBy(2000));
-  expect(navigation.getState().stack).toMatchObject([{ name: 'tripSummary' }]);
-});
+test.each(['longPress', 'accessibilityAction', 'accessibilityTap'])(
+  'a %s on Stop drive opens the summary',
+  async (eventName) => {
+    const { devices, navigation } = await renderDrive();
+    fireEvent(screen.getByRole('button', { name: 'Stop drive' }), eventName);
+    await act(() => devices.clock.advanceBy(2000));
+    expect(navigation.getState().stack).toMatchObject([{ name: 'tripSummary' }]);
+  },
+);

@@ -40,7 +40,7 @@ function Readout({ label, value, unit, isCompact, isWarning = false }: ReadoutPr
       <View style={[styles.value, { top: (twoDigits - fontSize) * BASELINE_SHIFT }]}>
         <Text
           variant="readout"
-          isTabular
+          isTabular={value !== null}
           color={value === null ? 'textSecondary' : valueColor}
           style={{ fontSize, lineHeight }}
         >

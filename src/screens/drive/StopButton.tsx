@@ -9,8 +9,6 @@ import { useDriveSession, useDriveState } from './DriveSessionContext';
 import { ProgressRing } from './ProgressRing';
 
 const HOLD_DURATION_MS = 1_500;
-/** A screen reader's activation is already deliberate, so it needs no hold. */
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 export function StopButton({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
   const session = useDriveSession();
@@ -24,8 +22,10 @@ export function StopButton({ style }: { style: StyleProp<ViewStyle> }): ReactEle
     <DriveControl
       aria-label={messages.stopDrive}
       aria-busy={isEnding}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      // A screen reader's double tap is deliberate, so it needs no hold. iOS reports it as a tap.
+      accessibilityActions={[{ name: 'activate', label: messages.stopDrive }]}
       onAccessibilityAction={stop}
+      onAccessibilityTap={stop}
       delayLongPress={HOLD_DURATION_MS}
       onLongPress={stop}
       onPressIn={() => setIsHeld(true)}

@@ -17,7 +17,8 @@ export function CameraNotice(): ReactElement | null {
 
   useEffect(() => {
     if (!isActive || !isInForeground) return;
-    void devices.permissions.check('camera').then((state) => setIsDenied(state === 'denied'));
+    // Android reports a refusal as `undetermined`.
+    void devices.permissions.check('camera').then((state) => setIsDenied(state !== 'granted'));
   }, [devices, isActive, isInForeground]);
 
   if (!isDenied) return null;

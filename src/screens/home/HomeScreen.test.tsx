@@ -26,7 +26,7 @@ describe('the slogan', () => {
   test('has no translation in Japanese', async () => {
     const { devices } = await renderApp({ devices: createFakeAppDevices({ language: 'ja' }) });
     await parkCar(devices, SHIZUOKA);
-    expect(screen.getByText(/発表：静岡県/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/発表：静岡県/)).toBeOnTheScreen();
     expect(screen.queryByText(SLOGAN.translation)).toBeNull();
   });
 
@@ -94,6 +94,11 @@ describe('the insurer prompt', () => {
     await renderApp({ settings: { insurerPhone: '0120-000-000' } });
     expect(screen.queryByText('Add number')).toBeNull();
   });
+});
+
+test('the camera notice appears when a refusal is reported as undetermined', async () => {
+  await renderApp({ arrange: ({ devices }) => (devices.permissions.states.camera = 'undetermined') });
+  expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
 });
 
 test('the camera notice lasts until the camera is allowed', async () => {

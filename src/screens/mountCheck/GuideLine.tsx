@@ -1,6 +1,6 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { type ReactElement, useRef } from 'react';
-import { type GestureResponderEvent, View } from 'react-native';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
@@ -36,7 +36,8 @@ export function GuideLine({ kind, label, valueText, y, onMove }: GuideLineProps)
   return (
     <View
       accessible
-      role="slider"
+      // iOS derives its adjustable trait from this name, and not from the role "slider".
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={valueText}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
@@ -49,15 +50,17 @@ export function GuideLine({ kind, label, valueText, y, onMove }: GuideLineProps)
       onResponderMove={(event) => onMove(event.nativeEvent.pageY + grabOffset.current)}
       style={[styles.row, { top: y - HEIGHT / 2 }]}
     >
-      <Svg width="100%" height={HEIGHT} style={styles.line}>
-        <Line {...line} stroke={colors.cameraChip} strokeWidth={4.5} />
-        <Line
-          {...line}
-          stroke={color}
-          strokeWidth={2.5}
-          strokeDasharray={kind === 'bonnet' ? [9, 6] : undefined}
-        />
-      </Svg>
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height={HEIGHT}>
+          <Line {...line} stroke={colors.cameraChip} strokeWidth={4.5} />
+          <Line
+            {...line}
+            stroke={color}
+            strokeWidth={2.5}
+            strokeDasharray={kind === 'bonnet' ? [9, 6] : undefined}
+          />
+        </Svg>
+      </View>
       <Badge tone="camera" label={label} />
       <View style={[styles.handle, { backgroundColor: color }]}>
         <Icon icon={ChevronsUpDown} color="onAccent" />
@@ -78,7 +81,6 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.md,
     userSelect: 'none',
   },
-  line: { position: 'absolute', left: 0, top: 0 },
   handle: {
     width: 52,
     height: 52,

@@ -18,7 +18,7 @@ function pressButton(name: string) {
 }
 
 function dragLine(name: string, distanceDp: number) {
-  const line = screen.getByRole('slider', { name });
+  const line = screen.getByRole('adjustable', { name });
   fireEvent(line, 'responderGrant', { nativeEvent: { pageY: 300 } });
   fireEvent(line, 'responderMove', { nativeEvent: { pageY: 300 + distanceDp } });
 }

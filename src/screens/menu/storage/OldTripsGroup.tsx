@@ -1,4 +1,3 @@
-import { DateTime } from 'luxon';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../../app/ServicesContext';
@@ -14,9 +13,9 @@ import { SegmentedRow } from '../SegmentedRow';
 import { RowConfirmation } from './RowConfirmation';
 
 const AGES = [
-  { name: 'month', duration: { days: 30 } },
-  { name: 'quarter', duration: { days: 90 } },
-  { name: 'year', duration: { years: 1 } },
+  { name: 'month', dayCount: 30 },
+  { name: 'quarter', dayCount: 90 },
+  { name: 'year', dayCount: 365 },
 ] as const;
 
 type Age = (typeof AGES)[number];
@@ -36,8 +35,10 @@ export function OldTripsGroup(): ReactElement {
   const [deletion, setDeletion] = useState<Deletion | null>(null);
 
   // Midnight, so that the date in the confirmation is exact.
-  const cutoff = DateTime.fromMillis(devices.clock.getEpochMs()).minus(age.duration).startOf('day');
-  const cutoffIso = formatIso(cutoff.toMillis());
+  const cutoff = new Date(devices.clock.getEpochMs());
+  cutoff.setDate(cutoff.getDate() - age.dayCount);
+  cutoff.setHours(0, 0, 0, 0);
+  const cutoffIso = formatIso(cutoff.getTime());
   const tripCount = storage.trips.findDeletableIds(cutoffIso).length;
 
   async function deleteTrips(confirmed: Deletion): Promise<void> {
