@@ -11,7 +11,7 @@ import { PathPredictor } from './PathPredictor';
 import type { RoadObservation } from './RoadObservation';
 import { selectInterval } from './selectInterval';
 import { isPlausibleVehicle } from './tracking/isPlausibleVehicle';
-import { createSightings } from './tracking/Sighting';
+import { createSightings } from './tracking/createSightings';
 import { VehicleTracker } from './tracking/VehicleTracker';
 import { VisibilityMonitor } from './VisibilityMonitor';
 

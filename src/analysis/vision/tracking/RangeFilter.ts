@@ -19,16 +19,21 @@ const MAX_OUTLIER_COUNT = 3;
 /** The first boxes are taken to be this many times less steady, until their jitter has been measured. */
 const INITIAL_JITTER_FACTOR = 2;
 const INITIAL_UPDATE_COUNT = 3;
+/** Averages over about half a second of frames. */
+const JITTER_GAIN = 0.2;
 const MIN_DISTANCE_M = 0.5;
 
 /** Distance to one vehicle, its rate of change, and the vehicle's acceleration. */
 export class RangeFilter {
+  /** The recent mean of the relative error assumed of each distance. */
+  jitter: number;
   private readonly filter = new KalmanFilter(3);
   private readonly jitterEstimator: JitterEstimator;
   private outlierCount = 0;
   private updateCount = 0;
 
   constructor(distanceM: number, jitter: number) {
+    this.jitter = jitter;
     this.jitterEstimator = new JitterEstimator(distanceM);
     this.restart(distanceM, jitter);
   }
@@ -50,10 +55,6 @@ export class RangeFilter {
     return this.filter.getValue(ACCELERATION);
   }
 
-  get jitter(): number {
-    return this.jitterEstimator.jitter;
-  }
-
   /** False while the latest distance disagrees with the motion so far. */
   get isConsistent(): boolean {
     return this.outlierCount === 0;
@@ -72,7 +73,8 @@ export class RangeFilter {
   update(distanceM: number, usualJitter: number, sinceUpdateS: number): void {
     this.jitterEstimator.addDistance(distanceM, sinceUpdateS);
     const factor = ++this.updateCount < INITIAL_UPDATE_COUNT ? INITIAL_JITTER_FACTOR : 1;
-    const jitter = factor * Math.max(usualJitter, this.jitter);
+    const jitter = factor * Math.max(usualJitter, this.jitterEstimator.jitter);
+    this.jitter += JITTER_GAIN * (jitter - this.jitter);
     const innovationM = distanceM - this.filter.getValue(DISTANCE);
     if (this.filter.update(DISTANCE_JACOBIAN, innovationM, jitter * this.distanceM, OUTLIER_SIGMAS)) {
       this.outlierCount = 0;

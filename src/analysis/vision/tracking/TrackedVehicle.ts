@@ -8,7 +8,7 @@ export interface TrackedVehicle {
   /** Positive while the distance shrinks. */
   readonly closingSpeedMps: number;
   readonly closingSpeedSigmaMps: number;
-  /** How much its measured distance jumps from frame to frame, relative to the distance. */
+  /** The error of each frame's measured distance, relative to the distance. */
   readonly jitter: number;
   /** Over the road when our own acceleration is known, otherwise relative to us. */
   readonly accelerationMps2: number;
