@@ -1,6 +1,6 @@
 import type { AlertType } from '../analysis/alerts/alertTable';
 import type { Announcer } from './Announcer';
-import { DRIVE_NOTICES, type DriveNotice } from './DriveState';
+import { DRIVE_NOTICES, type DriveNotice, type PauseReason } from './DriveState';
 
 /** The conditions that are spoken when they begin. The others are only shown, or spoken as a pause. */
 const NOTICE_ALERTS: Partial<Record<DriveNotice, AlertType>> = {
@@ -33,5 +33,11 @@ export class ConditionReporter {
     }
     this.previous = conditions;
     this.notice = DRIVE_NOTICES.find((notice) => conditions[notice]) ?? null;
+  }
+
+  reportPause(reason: PauseReason | null, previousReason: PauseReason | null): void {
+    this.announcer.withdraw(reason === null ? 'paused' : 'resumed');
+    if (reason === null) this.announcer.raise('resumed');
+    else if (previousReason === null && reason !== 'heat') this.announcer.raise('paused');
   }
 }

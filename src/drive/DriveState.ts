@@ -54,6 +54,8 @@ export interface DriveState {
   isDimmed: boolean;
 }
 
+export type DriveReadouts = Omit<DriveState, 'phase' | 'alert' | 'isDimmed'>;
+
 export const INITIAL_DRIVE_STATE: DriveState = {
   phase: 'ready',
   speedKmh: null,

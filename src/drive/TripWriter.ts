@@ -15,7 +15,9 @@ const FLUSH_INTERVAL_MS = 2_000;
 /** One cause reaches the app as several signals in quick succession, such as a lost camera and then a call. */
 const SAME_INTERRUPTION_MS = 1_000;
 
-export interface DetectedEvent {
+export type TripEndState = 'finished' | 'interrupted';
+
+interface DetectedEvent {
   type: DrivingEventType;
   timestampMs: number;
   magnitude: number;
@@ -116,7 +118,7 @@ export class TripWriter {
   }
 
   /** When this write fails, the trip stays unfinished and recovery completes it at the next launch. */
-  finish(state: 'finished' | 'interrupted', progress: TripProgress, endMs: number): void {
+  finish(state: TripEndState, progress: TripProgress, endMs: number): void {
     this.setProgress(progress, endMs);
     const endedAt = this.timeline.toIso(endMs);
     const interruptions = this.record.interruptions.filter(({ startAt }) => startAt <= endedAt);
