@@ -1,5 +1,5 @@
 import type { Vector3 } from '../../devices/MotionSensor';
-import { clamp, getSmoothingWeight } from '../statistics';
+import { clamp } from '../statistics';
 import { GRAVITY_MPS2, RADIANS_PER_DEGREE } from '../units';
 import type { MotionStep } from './MotionSampler';
 import {
@@ -25,10 +25,13 @@ const ROAD_TILT_NOISE_RAD2PS = 0.015 ** 2;
  */
 const GYRO_NOISE_FLOOR_RAD2PS = 0.001 ** 2;
 const GYRO_SCALE_ERROR = 0.02;
-/** A few seconds of rest average the gyroscope's noise away. */
-const REST_BIAS_TIME_CONSTANT_S = 2;
+/**
+ * The bias is a mean over this long at rest: at first, and at most. A longer mean takes up less of a rotation
+ * that begins just before the end of the rest is noticed.
+ */
+const REST_BIAS_MEAN_S = { initial: 1, max: 20 };
 /** No working gyroscope is off by more. */
-const MAX_GYRO_BIAS_RADPS = 0.05;
+export const MAX_GYRO_BIAS_RADPS = 0.05;
 
 /**
  * Unit vectors in phone axes. `forward` and `left` are horizontal, so gravity has no component along them.
@@ -68,6 +71,7 @@ export class Attitude {
   totalCorrection = ZERO_VECTOR;
 
   private gyroBiasRadps = ZERO_VECTOR;
+  private biasMeanS = REST_BIAS_MEAN_S.initial;
 
   /** @param up The unit vector against gravity. */
   constructor(public up: Vector3) {
@@ -115,7 +119,7 @@ export class Attitude {
   /** At rest, whatever the gyroscope reads is its bias. */
   learnBiasAtRest({ durationS, gyroRadps }: MotionStep): void {
     if (!gyroRadps || getLength(gyroRadps) > MAX_GYRO_BIAS_RADPS) return;
-    const weight = getSmoothingWeight(durationS, REST_BIAS_TIME_CONSTANT_S);
-    this.gyroBiasRadps = interpolateVectors(this.gyroBiasRadps, gyroRadps, weight);
+    this.biasMeanS = Math.min(REST_BIAS_MEAN_S.max, this.biasMeanS + durationS);
+    this.gyroBiasRadps = interpolateVectors(this.gyroBiasRadps, gyroRadps, durationS / this.biasMeanS);
   }
 }

@@ -161,3 +161,20 @@ test("a sharp turn counts before any change of speed has revealed the mount's ya
   const drive = startCruise({ mount: ROTATED_MOUNT, noiseScale: 0 });
   expect(listTypesAfter(drive.turn(0.43, 1500))).toEqual(['sharpTurn']);
 });
+
+test.each([0.45, -0.45])('a %d g turn at 13 km/h is not sharp in a rotated mount', (lateralG) => {
+  const drive = startCruise({ mount: ROTATED_MOUNT, speedKmh: 13 });
+  expect(listTypesAfter(drive.turn(lateralG, 2000))).toEqual([]);
+});
+
+describe('without a fix', () => {
+  test.each([true, false])('a long, smooth turn is not taken for rest (gyroscope: %j)', (hasGyroscope) => {
+    const drive = startCruise({ hasFixes: false, noiseScale: 0, hasGyroscope });
+    expect(listTypesAfter(drive.turn(0.5, 6000))).toEqual(['sharpTurn']);
+  });
+
+  test('a long bend does not make the opposite one sharp', () => {
+    const drive = startCruise({ hasFixes: false }).turn(0.18, 15_000);
+    expect(listTypesAfter(drive.turn(-0.32, 8000))).toEqual([]);
+  });
+});

@@ -1,13 +1,21 @@
 import type { Vector3 } from '../../devices/MotionSensor';
 import { clamp } from '../statistics';
-import { GRAVITY_MPS2 } from '../units';
+import { GRAVITY_MPS2, KMH_PER_MPS } from '../units';
 import { getLevelAxes, type Attitude, type LevelAxes } from './Attitude';
 import { AxisSignal, MAX_WINDOW_MS } from './AxisSignal';
 import type { Manoeuvre } from './EgoEvents';
 import { HarshEpisode, type StepContext } from './HarshEpisode';
 import type { MotionStep } from './MotionSampler';
 import type { VectorHistory } from './VectorHistory';
-import { addScaled, getDotProduct, normalizeVector, scaleVector, subtractVectors } from './vectors';
+import {
+  addScaled,
+  getDotProduct,
+  getHorizontalPart,
+  getLength,
+  normalizeVector,
+  scaleVector,
+  subtractVectors,
+} from './vectors';
 
 const HARD_ACCEL = { type: 'hardAccel', thresholdG: 0.35, minSpeedKmh: null } as const;
 const HARD_BRAKE = { type: 'hardBrake', thresholdG: 0.4, minSpeedKmh: null } as const;
@@ -27,6 +35,16 @@ interface StepRecord {
   context: StepContext;
   /** `Attitude.up` without the corrections made until then. */
   uncorrectedUp: Vector3;
+}
+
+/**
+ * A turn's speed is its acceleration over its yaw rate. The fused speed can read high in a turn, whose
+ * acceleration passes for a forward one until the mount's yaw is known.
+ */
+function isSlowTurn({ accelMps2, gyroRadps }: MotionStep, up: Vector3): boolean {
+  if (!gyroRadps) return false;
+  const maxAccelMps2 = (Math.abs(getDotProduct(gyroRadps, up)) * SHARP_TURN.minSpeedKmh) / KMH_PER_MPS;
+  return getLength(getHorizontalPart(accelMps2, up)) <= maxAccelMps2;
 }
 
 /** Finds hard acceleration, hard braking and sharp turns in the car's own axes. */
@@ -85,6 +103,7 @@ export class HarshManoeuvreDetector {
 
       this.judgeRecord(record, this.accelEpisode, forward, up);
       this.judgeRecord(record, this.brakeEpisode, scaleVector(forward, -1), up);
+      if (!this.turnEpisode.isOpen && isSlowTurn(record.step, up)) continue;
       this.judgeRecord(record, this.turnEpisode, this.getTurnDirection(record.step.accelMps2, axes), up);
     }
   }

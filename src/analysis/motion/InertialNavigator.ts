@@ -62,7 +62,7 @@ export class InertialNavigator {
       if (standstill.addReading(reading)) speedFilter.addGpsSpeed(reading.timestampMs, reading.speed);
     }
     const wasStationary = standstill.isStationary;
-    standstill.addStep(step, attitude.axes, reading);
+    standstill.addStep(step, attitude, reading);
     if (standstill.isStationary && !wasStationary) {
       speedFilter.enterRest();
       this.lateralFilter.enterRest();

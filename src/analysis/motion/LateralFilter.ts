@@ -26,6 +26,8 @@ const SMOOTHING_TIME_CONSTANT_S = 0.3;
 const MODEL_ERROR = { deviationMps2: 0.3, share: 0.15, correlationS: 1 };
 /** Stands for an unknown speed when judging how much a yaw rate may explain. */
 const TYPICAL_SPEED_MPS = 15;
+/** At an unknown speed, what a yaw rate explains stays wrong for the whole of a long bend. */
+const BEND_DURATION_S = 30;
 
 export interface LateralEvidence {
   isStationary: boolean;
@@ -92,7 +94,11 @@ export class LateralFilter {
     if (isStationary) return AT_REST;
     if (this.attitude.yawRateRadps !== null) {
       const errorMps2 = velocityMps === null ? TYPICAL_SPEED_MPS * this.yawRateRadps : share * expectedMps2;
-      return { deviationMps2: deviationMps2 + Math.abs(errorMps2), correlationS };
+      const isUnexplainedBend = velocityMps === null && Math.abs(errorMps2) > deviationMps2;
+      return {
+        deviationMps2: deviationMps2 + Math.abs(errorMps2),
+        correlationS: isUnexplainedBend ? BEND_DURATION_S : correlationS,
+      };
     }
     if (gpsYawRateRadps === null) return ORDINARY_DRIVING;
     // The receiver's heading lags too much to predict a turn, but it does show that the road is straight.

@@ -1,10 +1,11 @@
 import type { GpsReading } from '../location/GpsReading';
 import { MAX_DRIFT_SPEED_MPS } from '../location/GpsSpeedResolver';
-import type { LevelAxes } from './Attitude';
+import { MAX_GYRO_BIAS_RADPS, type Attitude } from './Attitude';
 import type { MotionStep } from './MotionSampler';
 import { PullAwayDetector } from './PullAwayDetector';
 import type { SpeedFilter } from './SpeedFilter';
 import type { VectorHistory } from './VectorHistory';
+import { getDotProduct } from './vectors';
 import { VibrationMeter } from './VibrationMeter';
 
 /**
@@ -51,15 +52,16 @@ export class StandstillDetector {
   }
 
   /** @param reading Null unless fixes are fresh. */
-  addStep(step: MotionStep, axes: LevelAxes, reading: GpsReading | null): void {
+  addStep(step: MotionStep, attitude: Attitude, reading: GpsReading | null): void {
     const { speedFilter, vibration } = this;
     const { timestampMs } = step;
     vibration.addStep(step, speedFilter.isTrusted ? Math.abs(speedFilter.speedMps) : null);
     if (vibration.isQuiet || reading?.isAtRest) this.lastRestEvidenceMs = timestampMs;
 
-    const velocityMps = this.pullAwayDetector?.addStep(step, axes);
+    const velocityMps = this.pullAwayDetector?.addStep(step, attitude.axes);
     if (!this.isStationary) {
-      if (this.checkRest(timestampMs, reading)) this.setStationary(true, timestampMs);
+      if (this.checkRest(timestampMs, reading) && !this.checkCornering(attitude))
+        this.setStationary(true, timestampMs);
     } else if (typeof velocityMps === 'number') {
       speedFilter.pullAway(velocityMps);
       this.setStationary(false, timestampMs);
@@ -92,6 +94,13 @@ export class StandstillDetector {
     this.speedFilter.catchUpWithReceiver();
     this.setStationary(false, reading.timestampMs);
     return true;
+  }
+
+  /** A smooth bend is quiet too, and leaves the forward acceleration at 0. */
+  private checkCornering({ axes, yawRateRadps }: Attitude): boolean {
+    if (yawRateRadps !== null) return Math.abs(yawRateRadps) > MAX_GYRO_BIAS_RADPS;
+    const lateralMps2 = getDotProduct(this.accelHistory.getRecentMean(ACCEL_WINDOW_MS), axes.left);
+    return Math.abs(lateralMps2) > MAX_TILT_ERROR_MPS2;
   }
 
   private checkRest(timestampMs: number, reading: GpsReading | null): boolean {
