@@ -1,4 +1,5 @@
 import { SimulatedDrive } from '../../dev/simulation/SimulatedDrive';
+import { getDistanceM } from '../analysis/location/geodesy';
 import { KMH_PER_MPS } from '../analysis/units';
 import facilities from '../content/data/facilities.json';
 import type { Coordinates } from '../devices/LocationProvider';
@@ -10,13 +11,13 @@ const FACILITY = facilities[0]!;
 async function launchAt({ lat, lon }: Coordinates, speedKmh = 0) {
   const services = createTestServices({ settings: { calibration: { horizonY: 0.5, bonnetY: 1 } } });
   services.start();
-  new SimulatedDrive(services.devices, {
+  const car = new SimulatedDrive(services.devices, {
     position: { lat, lon },
     speedMps: speedKmh / KMH_PER_MPS,
     noiseScale: 0,
   });
   await services.devices.clock.advanceBy(5000);
-  return services;
+  return { ...services, car };
 }
 
 test('the region is resolved from the first fixes', async () => {
@@ -69,4 +70,13 @@ test('a drive is the only user of location while it runs', async () => {
   await drive.requestStart();
   await devices.clock.advanceBy(0);
   expect(devices.location.listenerCount).toBe(1);
+});
+
+test('after a drive that ends without a fix, the position is the last one of the drive', async () => {
+  const { car, devices, drive, whereabouts } = await launchAt(SHIZUOKA, 72);
+  await drive.requestStart();
+  await devices.clock.advanceBy(20_000);
+  car.hasFixes = false;
+  await Promise.all([drive.store.getState().session!.stop(), devices.clock.advanceBy(2000)]);
+  expect(getDistanceM(whereabouts.store.getState().position!, SHIZUOKA)).toBeGreaterThan(450);
 });

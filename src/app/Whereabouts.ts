@@ -8,6 +8,7 @@ import type { Region } from '../content/regions/Region';
 import type { Devices } from '../devices/Devices';
 import type { LocationFix } from '../devices/LocationProvider';
 import type { Unsubscribe } from '../devices/Subscription';
+import type { DriveSession } from '../drive/DriveSession';
 import { LOCATION_TIMEOUT_MS, SensorWatchdog } from '../drive/SensorWatchdog';
 import { DEFAULT_SETTINGS } from '../storage/settingsSchema';
 import type { DriveController } from './DriveController';
@@ -52,7 +53,10 @@ export class Whereabouts {
   start(): Unsubscribe {
     const subscriptions = [
       this.devices.status.isInForeground.subscribe(() => void this.refresh()),
-      this.drive.store.subscribe(() => void this.refresh()),
+      this.drive.store.subscribe((_state, previous) => {
+        this.adoptDrivePosition(previous.session);
+        void this.refresh();
+      }),
     ];
     this.isStarted = true;
     void this.refresh();
@@ -78,6 +82,14 @@ export class Whereabouts {
     const { nearbyFacility } = this.store.getState();
     if (nearbyFacility) this.dismissedFacilityNames.add(nearbyFacility.facility.name);
     this.store.setState({ nearbyFacility: null });
+  }
+
+  /** A drive can end without a fix, and Emergency contacts must not then show where it began. */
+  private adoptDrivePosition(session: DriveSession | null): void {
+    const position = session?.store.getState().position;
+    if (!position) return;
+    this.store.setState({ position });
+    this.publishRegion(findRegion(position));
   }
 
   private updateTracking(): void {
