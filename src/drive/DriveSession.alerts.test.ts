@@ -1,3 +1,4 @@
+import { LANDSCAPE_GEOMETRY } from '../../dev/fakes/FakeCamera';
 import { startTestDrive } from './testing/startTestDrive';
 
 const FOLLOW_AT_8_M = [{ durationS: 3, leadDistanceM: 8 }];
@@ -89,4 +90,13 @@ describe('the screen', () => {
     await stop();
     expect(devices.display).toMatchObject({ isDimmed: false, isKeptAwake: false });
   });
+});
+
+test('the distance is right after the camera has reopened in the other orientation', async () => {
+  const { devices, car, session, advanceS } = await startTestDrive({ speedKmh: 40 });
+  devices.camera.geometry = LANDSCAPE_GEOMETRY;
+  devices.camera.interrupt();
+  await advanceS(2);
+  await car.run([{ durationS: 3, leadDistanceM: 20 }]);
+  expect(session.store.getState().leadDistanceM).toBeCloseTo(20, -0.5);
 });

@@ -21,6 +21,7 @@ export class RoadMonitor {
   isStalled = false;
   private session: CameraSession | null = null;
   private analyzer: RoadAnalyzer | null = null;
+  private frameWidthPx: number | null = null;
   private observation: RoadObservation | null = null;
   private lastFrameMs = 0;
   private restartIntervalMs = FRAME_TIMEOUT_MS;
@@ -42,7 +43,9 @@ export class RoadMonitor {
     const { geometry } = session;
     this.session = session;
     this.lastFrameMs = timestampMs;
-    // The orientation is fixed for the drive, so what was learnt about the mount outlasts a camera restart.
+    // What was learnt about the mount outlasts a camera restart, unless the screen has turned in between.
+    if (geometry.widthPx !== this.frameWidthPx) this.analyzer = null;
+    this.frameWidthPx = geometry.widthPx;
     this.analyzer ??= new RoadAnalyzer({
       geometry,
       calibration: this.settings[CALIBRATION_KEYS[getOrientation(geometry)]],
