@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { runCommand } from '../common/runCommand';
 import { findToolingSources } from './findToolingSources';
 
 const OUTPUT_DIRECTORY = 'build/bundle';
@@ -65,10 +66,7 @@ function buildBundle(platform: string): void {
   console.log(`${bytecodePath}: ${sizeMb.toFixed(1)} MB of bytecode from ${sourcePaths.length} sources`);
 }
 
-try {
+runCommand(() => {
   rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
   for (const platform of ['android', 'ios']) buildBundle(platform);
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+});

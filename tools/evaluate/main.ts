@@ -3,17 +3,17 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { runJobs } from '../common/processPool';
 import { ProgressLine } from '../common/ProgressLine';
-import { resolveUserPath } from '../common/resolveUserPath';
+import { resolveDataDirectory } from '../common/resolveDataDirectory';
+import { runCommand } from '../common/runCommand';
 import type { EvaluationJob, Result } from './Evaluation';
-import { formatResults, getVerdict } from './formatResults';
 import { listEvaluations } from './listEvaluations';
+import { reportResults, reportRunFailure } from './reportResults';
 
-const DEFAULT_DATA_DIRECTORY = path.resolve(__dirname, '../../../shared');
 const USAGE = 'Usage: npm run evaluate -- [<data_directory> [<name_filter>...]]';
 
 function listJobs(): EvaluationJob[] {
   const [typedDirectory, ...filters] = parseArgs({ allowPositionals: true }).positionals;
-  const dataDirectory = typedDirectory ? resolveUserPath(typedDirectory) : DEFAULT_DATA_DIRECTORY;
+  const dataDirectory = resolveDataDirectory(typedDirectory);
   if (!existsSync(path.join(dataDirectory, 'recordings'))) {
     throw new Error(`${dataDirectory} has no recordings directory. ${USAGE}`);
   }
@@ -34,19 +34,10 @@ async function main(): Promise<void> {
     ({ name }, doneFraction) => progress.update(name, doneFraction),
   );
   progress.clear();
-  const results = outcomes.flatMap((outcome, index): Result[] => {
-    if ('value' in outcome) return outcome.value;
-    const subject = jobs[index]?.name ?? '';
-    console.error(`${subject}: ${outcome.errorMessage}`);
-    return [
-      { subject, metric: 'Runs', measured: 'error', target: { description: 'no error', isMet: false } },
-    ];
-  });
-  console.log(formatResults(results));
-  if (results.some((result) => getVerdict(result) === 'MISSED')) process.exitCode = 1;
+  const results = outcomes.flatMap((outcome, index) =>
+    'value' in outcome ? outcome.value : reportRunFailure(jobs[index]?.name ?? '', outcome.errorMessage),
+  );
+  reportResults(results);
 }
 
-main().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand(main);

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { runJobs } from '../common/processPool';
 import { ProgressLine } from '../common/ProgressLine';
+import { reportFailure, runCommand } from '../common/runCommand';
 import { parseJobs } from './parseJobs';
 
 async function main(): Promise<void> {
@@ -17,9 +18,4 @@ async function main(): Promise<void> {
   }
 }
 
-function reportFailure(message: string): void {
-  console.error(message);
-  process.exitCode = 1;
-}
-
-main().catch((error: Error) => reportFailure(error.message));
+runCommand(main);

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { runCommand } from '../runCommand';
+import { runCommand } from '../../common/runCommand';
 import { writeJsonRows } from '../writeJsonRows';
 import { buildRegions } from './buildRegions';
 
@@ -10,5 +10,5 @@ runCommand(async () => {
   const { values } = parseArgs({ options: { output: { type: 'string', default: DEFAULT_OUTPUT_PATH } } });
   const regions = buildRegions();
   await writeJsonRows(values.output, regions);
-  return `Wrote ${regions.length} regions to ${values.output}.`;
+  console.log(`Wrote ${regions.length} regions to ${values.output}.`);
 });

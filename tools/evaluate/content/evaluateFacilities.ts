@@ -8,7 +8,7 @@ import { findNearbyFacility } from '../../../src/content/facilities/findNearbyFa
 import { updateFacilities } from '../../content/facilities/updateFacilities';
 import { readCsv } from '../../recording/readCsv';
 import type { EvaluationContext, Result } from '../Evaluation';
-import { createCountResult } from './createCountResult';
+import { createPassCountResult } from './createPassCountResult';
 
 /** The reference often has one point midway between two carriageways' sites, which can be over 1 km apart. */
 const MAX_DISAGREEMENT_M = 750;
@@ -48,8 +48,8 @@ export async function evaluateFacilities({ dataDirectory }: EvaluationContext): 
     return findNearbyFacility(position, facilitiesOfType)?.distanceM === 0;
   });
   return [
-    createCountResult('facilities', 'reference rows imported and found again', importOutcomes),
-    createCountResult(
+    createPassCountResult('facilities', 'reference rows imported and found again', importOutcomes),
+    createPassCountResult(
       'facilities',
       `bundled within ${MAX_DISAGREEMENT_M} m of the reference's namesake`,
       compareBundledPositions(imported),

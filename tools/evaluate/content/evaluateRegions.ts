@@ -2,7 +2,7 @@ import path from 'node:path';
 import { findRegion } from '../../../src/content/regions/findRegion';
 import { readCsv } from '../../recording/readCsv';
 import type { EvaluationContext, Result } from '../Evaluation';
-import { createCountResult } from './createCountResult';
+import { createPassCountResult } from './createPassCountResult';
 
 /** Three of the 2,198 points lie where the outlines are too coarse. */
 const MIN_RESOLVED_COUNT = 2195;
@@ -15,5 +15,5 @@ export function evaluateRegions({ dataDirectory }: EvaluationContext): Result[] 
       findRegion({ lat: row.getNumber('latitude'), lon: row.getNumber('longitude') })?.code ===
       row.getText('prefectureCode'),
   );
-  return [createCountResult('regions', 'points in the right prefecture', outcomes, MIN_RESOLVED_COUNT)];
+  return [createPassCountResult('regions', 'points in the right prefecture', outcomes, MIN_RESOLVED_COUNT)];
 }

@@ -2,7 +2,7 @@ import path from 'node:path';
 import { getSlogan } from '../../../src/content/slogans/getSlogan';
 import { readCsv } from '../../recording/readCsv';
 import type { EvaluationContext, Result } from '../Evaluation';
-import { createCountResult } from './createCountResult';
+import { createPassCountResult } from './createPassCountResult';
 
 export function evaluateSlogans({ dataDirectory }: EvaluationContext): Result[] {
   const outcomes = readCsv(
@@ -14,5 +14,5 @@ export function evaluateSlogans({ dataDirectory }: EvaluationContext): Result[] 
       return slogan?.text === row.getText('text') && slogan.issuer === expectedIssuer;
     },
   );
-  return [createCountResult('slogans', 'text and issuer as in the source', outcomes)];
+  return [createPassCountResult('slogans', 'text and issuer as in the source', outcomes)];
 }

@@ -16,6 +16,6 @@ export function createCountResult(
   };
 }
 
-export function formatPercent(share: number): string {
-  return `${(100 * share).toFixed(1)}%`;
+export function formatPercent(fraction: number): string {
+  return `${(100 * fraction).toFixed(1)}%`;
 }

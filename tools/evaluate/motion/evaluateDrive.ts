@@ -18,7 +18,7 @@ const LOCK_SPEED_KMH = 5;
 
 export interface DriveTargets {
   /** Null for a recording without a reference. */
-  maxDistanceErrorShare: number | null;
+  maxDistanceErrorFraction: number | null;
   /** If so, only the events at potholes are judged. */
   hasRealManoeuvres: boolean;
 }
@@ -29,7 +29,7 @@ export function evaluateDrive(directory: string, report: Report, targets: DriveT
   const potholeEvents = report.events.filter(
     ({ type, timestampMs }) =>
       potholesMs.some((potholeMs) => Math.abs(potholeMs - timestampMs) <= POTHOLE_TOLERANCE_MS) &&
-      !(type === 'hardBrake' && checkBrakeConfirmed(drive.fixes, timestampMs)),
+      !(type === 'hardBrake' && isBrakeConfirmed(drive.fixes, timestampMs)),
   );
   const { states } = runEstimator(drive);
   const results = [
@@ -43,16 +43,16 @@ export function evaluateDrive(directory: string, report: Report, targets: DriveT
       ? createCountResult('events caused by potholes', potholeEvents.length, 0, report.events.length)
       : createCountResult('events', report.events.length, 0),
   ];
-  if (targets.maxDistanceErrorShare !== null) {
+  if (targets.maxDistanceErrorFraction !== null) {
     results.push(
-      scoreDistance(report.trip.distanceM, drive.fixes, drive.reference, targets.maxDistanceErrorShare),
+      scoreDistance(report.trip.distanceM, drive.fixes, drive.reference, targets.maxDistanceErrorFraction),
       ...scoreSpeed(states, drive.reference),
     );
   }
   return results.map((result) => ({ subject: path.basename(directory), ...result }));
 }
 
-function checkBrakeConfirmed(fixes: LocationFix[], onsetMs: number): boolean {
+function isBrakeConfirmed(fixes: LocationFix[], onsetMs: number): boolean {
   const { minDecelerationMps2, withinMs } = CONFIRMED_BRAKE;
   return listPairs(
     fixes.filter(({ timestampMs }) => timestampMs >= onsetMs && timestampMs <= onsetMs + withinMs),
@@ -67,21 +67,21 @@ function scoreDistance(
   distanceM: number,
   fixes: LocationFix[],
   reference: ReferenceSample[],
-  maxErrorShare: number,
+  maxErrorFraction: number,
 ): MetricResult {
   const expectedM = listPairs(reference).reduce(
     (sumM, [from, to]) => sumM + ((to.speedMps ?? 0) * (to.timestampMs - from.timestampMs)) / 1000,
     0,
   );
   const rawSumM = listPairs(fixes).reduce((sumM, [from, to]) => sumM + getDistanceM(from, to), 0);
-  const errorShare = distanceM / expectedM - 1;
+  const errorFraction = distanceM / expectedM - 1;
   return {
     metric: 'distance error',
-    measured: formatPercent(errorShare),
+    measured: formatPercent(errorFraction),
     baseline: formatPercent(rawSumM / expectedM - 1),
     target: {
-      description: `within ${formatPercent(maxErrorShare)}`,
-      isMet: Math.abs(errorShare) <= maxErrorShare,
+      description: `within ${formatPercent(maxErrorFraction)}`,
+      isMet: Math.abs(errorFraction) <= maxErrorFraction,
     },
   };
 }

@@ -19,11 +19,11 @@ export function evaluateSpedUpDrives(recordingsDirectory: string): Result[] {
     scores: scoreVariants(path.join(recordingsDirectory, name)),
   }));
   const { precision, recall } = summarizeScores(scoresByRecording.flatMap(({ scores }) => scores));
-  const createResult = (metric: string, share: number, minShare: number): Result => ({
+  const createResult = (metric: string, fraction: number, minFraction: number): Result => ({
     subject: 'sped-up-drives',
     metric,
-    measured: formatPercent(share),
-    target: { description: `at least ${formatPercent(minShare)}`, isMet: share >= minShare },
+    measured: formatPercent(fraction),
+    target: { description: `at least ${formatPercent(minFraction)}`, isMet: fraction >= minFraction },
   });
   return [
     createResult('harsh event precision', precision, MIN_PRECISION),

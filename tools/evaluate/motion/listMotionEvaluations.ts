@@ -5,13 +5,13 @@ import { evaluateDrive, type DriveTargets } from './evaluateDrive';
 import { evaluateLabelledManoeuvres } from './evaluateLabelledManoeuvres';
 import { evaluateSpedUpDrives } from './evaluateSpedUpDrives';
 
-const POTHOLE_TARGETS: DriveTargets = { maxDistanceErrorShare: null, hasRealManoeuvres: true };
+const POTHOLE_TARGETS: DriveTargets = { maxDistanceErrorFraction: null, hasRealManoeuvres: true };
 const TARGETS_BY_RECORDING: Record<string, DriveTargets> = {
-  'austin-iphone': { maxDistanceErrorShare: 0.03, hasRealManoeuvres: false },
-  'nagoya-2023': { maxDistanceErrorShare: 0.03, hasRealManoeuvres: false },
-  'nagoya-2024': { maxDistanceErrorShare: 0.03, hasRealManoeuvres: false },
-  'tokyo-odaiba': { maxDistanceErrorShare: 0.05, hasRealManoeuvres: false },
-  'tokyo-shinjuku': { maxDistanceErrorShare: 0.08, hasRealManoeuvres: false },
+  'austin-iphone': { maxDistanceErrorFraction: 0.03, hasRealManoeuvres: false },
+  'nagoya-2023': { maxDistanceErrorFraction: 0.03, hasRealManoeuvres: false },
+  'nagoya-2024': { maxDistanceErrorFraction: 0.03, hasRealManoeuvres: false },
+  'tokyo-odaiba': { maxDistanceErrorFraction: 0.05, hasRealManoeuvres: false },
+  'tokyo-shinjuku': { maxDistanceErrorFraction: 0.08, hasRealManoeuvres: false },
   'pittsburgh-potholes-1': POTHOLE_TARGETS,
   'pittsburgh-potholes-2': POTHOLE_TARGETS,
   'pittsburgh-potholes-3': POTHOLE_TARGETS,

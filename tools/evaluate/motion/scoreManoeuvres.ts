@@ -43,11 +43,11 @@ export function scoreManoeuvres(manoeuvres: Manoeuvre[], reference: ReferenceSam
     const unmatched = manoeuvres.filter((manoeuvre) => manoeuvre.type === type);
     for (const span of findSpansOver(thresholdG - MARGIN_G, HOLD_OFF_MS)) {
       const matchIndex = unmatched.findIndex(({ timestampMs }) =>
-        checkContains(span, timestampMs, MATCH_TOLERANCE_MS),
+        containsTimestamp(span, timestampMs, MATCH_TOLERANCE_MS),
       );
       const isMatched = matchIndex >= 0;
       if (isMatched) unmatched.splice(matchIndex, 1);
-      if (!clearSpans.some(({ startMs }) => checkContains(span, startMs, 0))) continue;
+      if (!clearSpans.some(({ startMs }) => containsTimestamp(span, startMs, 0))) continue;
       if (isMatched) score.truePositiveCount++;
       else score.misses.push({ ...span, type });
     }
@@ -76,6 +76,6 @@ function findSpans(
   return spans;
 }
 
-function checkContains({ startMs, endMs }: Span, timestampMs: number, toleranceMs: number): boolean {
+function containsTimestamp({ startMs, endMs }: Span, timestampMs: number, toleranceMs: number): boolean {
   return timestampMs >= startMs - toleranceMs && timestampMs <= endMs + toleranceMs;
 }

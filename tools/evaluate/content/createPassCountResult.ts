@@ -1,7 +1,7 @@
 import type { Result } from '../Evaluation';
 
 /** A row that says how many of `outcomes` are true, and requires `minCount` of them. */
-export function createCountResult(
+export function createPassCountResult(
   subject: string,
   metric: string,
   outcomes: boolean[],
