@@ -17,7 +17,6 @@ export class FakeSpeaker implements Speaker {
   readonly utterances: Utterance[] = [];
   readonly tones: { tone: Tone; timestampMs: number }[] = [];
   readonly utteranceStarts = new FakeStream<Utterance>();
-  stopCount = 0;
   /** While set, both methods reject with it. */
   error: Error | null = null;
   private readonly finishCallbacks = new Set<() => void>();
@@ -43,7 +42,6 @@ export class FakeSpeaker implements Speaker {
   }
 
   stop(): void {
-    this.stopCount += 1;
     for (const finish of this.finishCallbacks) finish();
   }
 

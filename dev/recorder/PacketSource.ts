@@ -27,12 +27,12 @@ export async function loadMp4Source(bytes: Uint8Array, { isLooped = false } = {}
 }
 
 /** `packets` are in decode order from a key frame at time 0, and repeat every `loopDurationMs`. */
-export function createPacketSource(
+function createPacketSource(
   format: VideoFormat,
   packets: EncodedPacket[],
   loopDurationMs: number | null,
 ): PacketSource {
-  const keyIndexes = packets.flatMap((packet, index) => (packet.type === 'key' ? index : []));
+  const keyIndices = packets.flatMap((packet, index) => (packet.type === 'key' ? index : []));
 
   /** `index` counts on through the repetitions. */
   function getPacket(index: number): EncodedPacket | undefined {
@@ -45,7 +45,7 @@ export function createPacketSource(
   function findKeyIndex(timestampMs: number): number {
     const loopIndex = loopDurationMs === null ? 0 : Math.floor(timestampMs / loopDurationMs);
     const offsetMs = timestampMs - loopIndex * (loopDurationMs ?? 0) - TOLERANCE_MS;
-    const keyIndex = keyIndexes.find(
+    const keyIndex = keyIndices.find(
       (index) => (packets[index] as EncodedPacket).timestamp * 1000 >= offsetMs,
     );
     return loopIndex * packets.length + (keyIndex ?? packets.length);

@@ -44,7 +44,7 @@ describe('a trigger', () => {
     await harness.clock.advanceTo(24_999);
     harness.recorder.trigger('impact', 25_001, null);
     await harness.clock.advanceTo(34_000);
-    expect(harness.recorder.getLastSegmentGapMs()).toBeNull();
+    expect(harness.hasRolledOver()).toBe(false);
     await harness.clock.advanceTo(36_000);
     expect(harness.finishedClips.map((clip) => clip.cause)).toEqual(['manual', 'impact']);
   });

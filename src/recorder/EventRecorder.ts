@@ -126,11 +126,6 @@ export class EventRecorder {
     }
   }
 
-  /** How much video the latest rollover lost; null before the first. */
-  getLastSegmentGapMs(): number | null {
-    return this.buffer.lastGapMs;
-  }
-
   /** Ends the trip: writes its clips, then deletes the buffer unless recovery still needs it. */
   async finish(): Promise<void> {
     this.isFinished = true;

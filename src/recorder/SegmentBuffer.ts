@@ -17,14 +17,11 @@ export type RolloverPolicy = 'allowed' | 'deferred' | 'forbidden';
 export class SegmentBuffer {
   /** Oldest first, including the one being recorded. */
   segments: Segment[] = [];
-  /** From the stop request of the latest rollover to the first frame after it. */
-  lastGapMs: number | null = null;
   private recorder: VideoRecorder | null = null;
   private active: { recording: SegmentRecording; segment: Segment } | null = null;
   private readonly watchdog: RecorderWatchdog;
   private readonly keptPaths = new Set<string>();
   private continuousSinceMs: number | null = null;
-  private rolloverMs: number | null = null;
   private lastRequestEpochMs = 0;
 
   constructor(
@@ -47,14 +44,13 @@ export class SegmentBuffer {
   /** Resolves when the last segment has finished. */
   detach(): Promise<void> {
     this.recorder = null;
-    this.continuousSinceMs = this.rolloverMs = null;
+    this.continuousSinceMs = null;
     this.active?.recording.stop();
     return this.waitForSegmentEnd();
   }
 
   /** Ends the current segment, which makes it readable, and starts the next. */
   rollOver(): void {
-    if (this.active?.recording.state === 'recording') this.rolloverMs = this.context.clock.getTimestampMs();
     this.active?.recording.stop();
   }
 
@@ -136,8 +132,6 @@ export class SegmentBuffer {
     this.directory.markStart(segment);
     this.watchdog.watchNewFile(startTimestampMs);
     if (this.recorder) this.continuousSinceMs ??= startTimestampMs;
-    if (this.rolloverMs !== null) this.lastGapMs = startTimestampMs - this.rolloverMs;
-    this.rolloverMs = null;
   }
 
   private handleFinished(segment: Segment, wasStopRequested: boolean, error: unknown): void {
@@ -151,7 +145,7 @@ export class SegmentBuffer {
 
   private handleFailure(error: unknown): void {
     this.context.storage.problems.reportFailure(this.directory.path, error);
-    this.continuousSinceMs = this.rolloverMs = null;
+    this.continuousSinceMs = null;
     if (this.recorder) this.watchdog.addFailure();
   }
 }

@@ -22,7 +22,7 @@ export const getEventsKey = (tripId: string, chunkIndex: number): string => `eve
 export const getClipIdsKey = (tripId: string): string => `clipIds/${tripId}`;
 export const getClipKey = (clipId: string): string => CLIP_KEY_PREFIX + clipId;
 
-export const ROUTES_DIRECTORY = 'routes';
+const ROUTES_DIRECTORY = 'routes';
 export const CLIPS_DIRECTORY = 'clips';
 export const BUFFER_DIRECTORY = 'buffer';
 

@@ -80,6 +80,11 @@ export class RecorderHarness {
     return [this.timeline.toTimestampMs(clip.startAt), this.timeline.toTimestampMs(clip.endAt)];
   }
 
+  hasRolledOver(): boolean {
+    const firstSegmentName = `${this.timeline.toEpochMs(0)}.mp4`;
+    return this.getSegmentPaths().some((path) => !path.endsWith(firstSegmentName));
+  }
+
   getSegmentPaths(): string[] {
     return this.files.getFilePaths().filter((path) => /^buffer\/.*\.mp4$/.test(path));
   }
