@@ -15,7 +15,7 @@ const MIN_STANDING_S = 0.7;
 const MAX_STANDING_SPEED_MPS = 0.7;
 const MAX_QUEUE_DISTANCE_M = 20;
 /** A lead that has stopped again within this distance of where it stood only closed up the queue. */
-const MAX_CREEP_M = 3;
+const MAX_CREEP_M = 1.2;
 
 interface Sample {
   ageS: number;

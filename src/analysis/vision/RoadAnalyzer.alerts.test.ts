@@ -130,7 +130,7 @@ describe('is silent for', () => {
   });
 
   test('a lead that only creeps', () => {
-    const placeVehicles = ({ timeS }) => [placeCar(4 + Math.min(1.5, Math.max(0, timeS - 6)))];
+    const placeVehicles = ({ timeS }) => [placeCar(4 + Math.min(2.5, 0.35 * Math.max(0, timeS - 6)))];
     expect(findAlertTimesS({ speedKmh: 0, durationS: 15, placeVehicles })).toEqual([]);
   });
 

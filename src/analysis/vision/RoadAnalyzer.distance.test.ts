@@ -28,6 +28,17 @@ describe('distance', () => {
     expect(measureError(15, { placeVehicles: () => [placeCar(15, { size })] })).toBeLessThan(0.1);
   });
 
+  test('is within 15% for a motorcycle that the detector calls a car, without a calibration', () => {
+    const size = { ...VEHICLE_SIZES.motorcycle, vehicleClass: 'car' as const };
+    expect(
+      measureError(12, {
+        calibration: null,
+        hasMotion: false,
+        placeVehicles: () => [placeCar(12, { size })],
+      }),
+    ).toBeLessThan(0.15);
+  });
+
   test('is within 4% for a car that shows its side', () => {
     expect(measureError(8, { placeVehicles: () => [placeCar(8, { leftM: 1.2 })] })).toBeLessThan(0.04);
   });

@@ -73,6 +73,10 @@ export class GroundPlaneEstimator {
     this.filter.reset(HORIZON, horizonRad, sigmaRad);
   }
 
+  addHorizon(horizonRad: number, sigmaRad: number): void {
+    this.filter.update([[HORIZON, 1]], horizonRad - this.horizonRad, sigmaRad, OUTLIER_SIGMAS);
+  }
+
   /** The sightings of `tracks` must have been rectified with the current `horizonRad`. */
   update(tracks: Track[], travelledM: number): void {
     const { filter, slots } = this;

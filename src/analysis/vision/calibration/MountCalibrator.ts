@@ -28,6 +28,8 @@ const UNKNOWN_SIGMA_RAD = 4 * RADIANS_PER_DEGREE;
  */
 const MAX_TILT_RAD = 8 * RADIANS_PER_DEGREE;
 const MAX_TILTED_S = 3;
+/** Slopes and accelerations change over this much travel, so further readings of gravity average them out. */
+const GRAVITY_SPACING_M = 50;
 /** The heading is stored only once it is known to this. */
 const STORED_HEADING_SIGMA_RAD = 1 * RADIANS_PER_DEGREE;
 
@@ -38,6 +40,7 @@ export class MountCalibrator {
   private readonly heading = new HeadingEstimator();
   private hasUsedGravity = false;
   private tiltedS = 0;
+  private travelSinceGravityM = 0;
 
   constructor(
     private readonly geometry: CameraGeometry,
@@ -92,10 +95,21 @@ export class MountCalibrator {
     this.groundPlane.update(tracks, travelledM);
     this.heading.update(tracks, lead, ego, elapsedS, travelledM);
 
-    const gravityHorizonRad = getGravityHorizonRad(ego) ?? this.groundPlane.horizonRad;
+    const gravityHorizonRad = getGravityHorizonRad(ego);
+    if (gravityHorizonRad === null) return;
+    this.averageGravity(gravityHorizonRad, travelledM);
     const isTilted = Math.abs(gravityHorizonRad - this.groundPlane.horizonRad) > MAX_TILT_RAD;
     this.tiltedS = isTilted && !tracks.some((track) => track.isReliable) ? this.tiltedS + elapsedS : 0;
     if (this.tiltedS > MAX_TILTED_S) this.adoptHorizon(gravityHorizonRad);
+  }
+
+  /** Gravity refines the horizon as far as a mount check would; beyond that, the sensor's own bias dominates. */
+  private averageGravity(horizonRad: number, travelledM: number): void {
+    this.travelSinceGravityM += travelledM;
+    if (this.travelSinceGravityM < GRAVITY_SPACING_M) return;
+    this.travelSinceGravityM = 0;
+    if (this.groundPlane.horizonSigmaRad > MOUNT_CHECK_SIGMA_RAD)
+      this.groundPlane.addHorizon(horizonRad, GRAVITY_SIGMA_RAD);
   }
 
   /** The uncertainty spans the old horizon too, so that the first vehicle decides between the two. */

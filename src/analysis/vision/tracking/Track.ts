@@ -42,7 +42,7 @@ export class Track implements TrackedVehicle {
     this.sighting = sighting;
     this.face = measureRearFace(sighting, path.getHeadingRad(roughDistanceM), null);
     this.confidence = sighting.confidence;
-    this.size.addSighting(sighting.vehicleClass, this.face.aspectRatio);
+    this.size.addSighting(sighting, this.face);
     this.range = new RangeFilter(this.face.nominalDistanceM, this.face.jitter);
     this.sightedDistanceM = this.range.distanceM;
     this.offset = new OffsetFilter(this.measureOffsetM(path), this.distanceM);
@@ -147,7 +147,7 @@ export class Track implements TrackedVehicle {
 
     const expected = { aspectRatio: this.size.aspectRatio, nominalDistanceM: this.nominalDistanceM };
     this.face = measureRearFace(sighting, path.getHeadingRad(this.distanceM), expected);
-    this.size.addSighting(sighting.vehicleClass, this.face.aspectRatio);
+    this.size.addSighting(sighting, this.face);
     this.range.update(this.face.nominalDistanceM, this.face.jitter, this.unseenS);
     this.sightedDistanceM = this.range.distanceM;
     this.offset.update(this.measureOffsetM(path), this.distanceM);

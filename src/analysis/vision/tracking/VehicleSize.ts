@@ -1,6 +1,7 @@
 import type { VehicleClass } from '../../../devices/Detection';
 import { clamp } from '../../statistics';
-import { CAR_ASPECT_RATIO } from './measureRearFace';
+import { CAR_ASPECT_RATIO, type RearFace } from './measureRearFace';
+import type { Sighting } from './Sighting';
 
 /** The natural logarithm of each class's size relative to an average car, and its standard deviation. */
 const CLASS_SIZES: Record<VehicleClass, { logScale: number; sigma: number }> = {
@@ -21,6 +22,14 @@ const MAX_SIGMA = 0.35;
 /** Hills and bends change a box's shape over seconds; a vehicle's class does not change. */
 const ASPECT_RATIO_SIGHTING_COUNT = 30;
 const MAX_DEVIATION_SIGMAS = 3;
+/** The tallest lorries are 1.5 times as high as wide. Off to the side, a narrow box is a half-hidden car. */
+const TWO_WHEELER_MIN_ASPECT_RATIO = 1.65;
+const TWO_WHEELER_MAX_SIDE_RATIO = 0.1;
+
+function isTwoWheeler({ vehicleClass, isOccluded }: Sighting, { aspectRatio, sideRatio }: RearFace): boolean {
+  const isSeenWhole = !isOccluded && sideRatio < TWO_WHEELER_MAX_SIDE_RATIO;
+  return vehicleClass === 'car' && isSeenWhole && (aspectRatio ?? 0) > TWO_WHEELER_MIN_ASPECT_RATIO;
+}
 
 /** What has been learnt of one vehicle's true size, from its class, its shape and where it meets the road. */
 export class VehicleSize {
@@ -32,7 +41,9 @@ export class VehicleSize {
   private classCount = 0;
   private aspectRatioCount = 0;
 
-  addSighting(vehicleClass: VehicleClass, aspectRatio: number | null): void {
+  addSighting(sighting: Sighting, face: RearFace): void {
+    const { aspectRatio } = face;
+    const vehicleClass = isTwoWheeler(sighting, face) ? 'motorcycle' : sighting.vehicleClass;
     const classGain = 1 / ++this.classCount;
     this.classLogScale += classGain * (CLASS_SIZES[vehicleClass].logScale - this.classLogScale);
     this.classSigma += classGain * (CLASS_SIZES[vehicleClass].sigma - this.classSigma);
