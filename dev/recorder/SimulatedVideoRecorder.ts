@@ -11,7 +11,7 @@ import { SimulatedRecording, type KillMode } from './SimulatedRecording';
 const DEFAULT_START_LATENCY_MS = 100;
 const DEFAULT_STOP_LATENCY_MS = 150;
 /** A phone starts within this time, even when the source's next key frame is further away. */
-const MAXIMUM_START_LATENCY_MS = 1_000;
+const MAX_START_LATENCY_MS = 1_000;
 
 export interface SimulatedRecorderOptions {
   clock: Clock;
@@ -49,7 +49,7 @@ export class SimulatedVideoRecorder implements VideoRecorder {
     const requestMs = clock.getTimestampMs();
     const startMs = source?.getNextKeyFrameMs(requestMs + startLatencyMs) ?? requestMs + startLatencyMs;
     this.isStarting = true;
-    await this.wait(Math.min(startMs - requestMs, Math.max(startLatencyMs, MAXIMUM_START_LATENCY_MS)));
+    await this.waitForDelay(Math.min(startMs - requestMs, Math.max(startLatencyMs, MAX_START_LATENCY_MS)));
     this.isStarting = false;
     this.requireOpenCamera();
     files.append(filePath, new Uint8Array());
@@ -98,7 +98,7 @@ export class SimulatedVideoRecorder implements VideoRecorder {
   private async finalizeFile(active: ActiveRecording, error: Error | null): Promise<void> {
     const { files, stopLatencyMs = DEFAULT_STOP_LATENCY_MS } = this.options;
     active.file.stopCapture();
-    await this.wait(stopLatencyMs);
+    await this.waitForDelay(stopLatencyMs);
     const bytes = await active.file.muxFinalFile();
     if (this.active !== active) return;
     const writeError = bytes && replaceFile(files, active.file.filePath, bytes);
@@ -112,7 +112,7 @@ export class SimulatedVideoRecorder implements VideoRecorder {
     if (this.isClosed) throw new Error('The camera is closed.');
   }
 
-  private wait(durationMs: number): Promise<void> {
+  private waitForDelay(durationMs: number): Promise<void> {
     return new Promise((resolve) => this.options.clock.setTimer(durationMs, resolve));
   }
 }

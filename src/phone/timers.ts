@@ -3,7 +3,7 @@ export function waitForDelay(delayMs: number): Promise<void> {
 }
 
 /** Rejects when `promise` has not settled within `timeoutMs`. `eventName` says what it waits for. */
-export function awaitWithTimeout<Value>(
+export function waitWithTimeout<Value>(
   promise: Promise<Value>,
   timeoutMs: number,
   eventName: string,

@@ -3,7 +3,7 @@ const STALL_TIMEOUT_MS = 12_000;
 /** A new recording cures a passing error. When this many fail in a row, the camera must be reopened. */
 const INITIAL_FAILURE_LIMIT = 2;
 /** Reopening interrupts the vehicle alerts, so the limit doubles up to this while it does not help. */
-const MAXIMUM_FAILURE_LIMIT = 64;
+const MAX_FAILURE_LIMIT = 64;
 
 /** Judges the recorder by the only evidence that it gives: whether its file grows. */
 export class RecorderWatchdog {
@@ -41,7 +41,7 @@ export class RecorderWatchdog {
     this.hasFailed = true;
     this.failureCount += 1;
     if (this.failureCount < this.failureLimit) return;
-    this.failureLimit = Math.min(2 * this.failureLimit, MAXIMUM_FAILURE_LIMIT);
+    this.failureLimit = Math.min(2 * this.failureLimit, MAX_FAILURE_LIMIT);
     this.failureCount = 0;
     this.onStalled();
   }

@@ -8,7 +8,7 @@ import { SegmentRecording } from './SegmentRecording';
 /** Each rollover loses a moment of video; a longer segment takes more space, about 1 MB a second. */
 const SEGMENT_DURATION_MS = 120_000;
 /** Close following can last for an hour. */
-const MAXIMUM_DEFERRED_DURATION_MS = 240_000;
+const MAX_DEFERRED_DURATION_MS = 240_000;
 
 export type BufferState = 'off' | 'filling' | 'ready' | 'failed';
 export type RolloverPolicy = 'allowed' | 'deferred' | 'forbidden';
@@ -74,14 +74,14 @@ export class SegmentBuffer {
     const { filePath, startEpochMs } = this.active.segment;
     const timestampMs = clock.getTimestampMs();
     const durationMs = timeline.toEpochMs(timestampMs) - startEpochMs;
-    const maximumDurationMs = policy === 'deferred' ? MAXIMUM_DEFERRED_DURATION_MS : SEGMENT_DURATION_MS;
+    const maxDurationMs = policy === 'deferred' ? MAX_DEFERRED_DURATION_MS : SEGMENT_DURATION_MS;
     storage.problems.attempt(filePath, () =>
       this.watchdog.addSize(files.getSizeBytes(filePath) ?? 0, timestampMs),
     );
     if (this.watchdog.isFileStalled(timestampMs)) {
       this.active.recording.stop();
       this.handleFailure(new Error(`${filePath} has stopped growing.`));
-    } else if (policy !== 'forbidden' && durationMs >= maximumDurationMs) {
+    } else if (policy !== 'forbidden' && durationMs >= maxDurationMs) {
       this.rollOver();
     }
   }

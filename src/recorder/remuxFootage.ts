@@ -5,13 +5,13 @@ import { ClipMuxer } from './mp4/ClipMuxer';
 import type { VideoTrack } from './mp4/openVideoTrack';
 import type { Footage } from './openFootage';
 
-const MAXIMUM_DURATION_MS = BEFORE_TRIGGER_MS + AFTER_TRIGGER_MS;
+const MAX_DURATION_MS = BEFORE_TRIGGER_MS + AFTER_TRIGGER_MS;
 /** Phones write a key frame about every second. With a later one, the trigger would be far from the middle. */
-const MAXIMUM_START_DELAY_MS = 2_000;
+const MAX_START_DELAY_MS = 2_000;
 /** Absorbs the floating-point error of epoch times. */
 const TOLERANCE_MS = 0.01;
 /** Longer than a rollover's gap, and than the frames that a cut or a stop can drop. */
-const MAXIMUM_MISSING_MS = 2_000;
+const MAX_MISSING_MS = 2_000;
 
 export type CuttableFootage = Footage & { track: VideoTrack };
 
@@ -34,7 +34,7 @@ export async function remuxFootage(
   const [first, second] = footages;
   const startPacket = await findStartPacket(first, window, second?.startEpochMs ?? Infinity);
   const startEpochMs = startPacket ? getEpochMs(first, startPacket) : (second ?? first).startEpochMs;
-  const limitMs = Math.min(window.endEpochMs - startEpochMs, MAXIMUM_DURATION_MS);
+  const limitMs = Math.min(window.endEpochMs - startEpochMs, MAX_DURATION_MS);
   const muxer = new ClipMuxer(first.track.format);
   await muxer.start();
   let durationMs = 0;
@@ -66,7 +66,7 @@ export async function remuxFootage(
   if (durationMs === 0) throw new Error('No frame lies within the clip window.');
   const parts = await muxer.finalize(startEpochMs);
   const longestMissingMs = Math.max(startEpochMs - window.triggerEpochMs, longestGapMs, limitMs - durationMs);
-  const isComplete = longestMissingMs <= MAXIMUM_MISSING_MS;
+  const isComplete = longestMissingMs <= MAX_MISSING_MS;
   return { parts, startEpochMs, endEpochMs: startEpochMs + durationMs, isComplete };
 }
 
@@ -87,7 +87,7 @@ async function findStartPacket(
   if (advanceMs <= TOLERANCE_MS) return previous;
   const next = await packets.getNextKeyPacket(previous);
   const delayMs = (next ? getEpochMs(footage, next) : nextFootageEpochMs) - window.startEpochMs;
-  return delayMs > Math.max(MAXIMUM_START_DELAY_MS, advanceMs) ? previous : next;
+  return delayMs > Math.max(MAX_START_DELAY_MS, advanceMs) ? previous : next;
 }
 
 function getEpochMs(footage: CuttableFootage, packet: EncodedPacket): number {

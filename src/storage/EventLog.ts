@@ -3,7 +3,7 @@ import { serializeRecord, type RecordStore } from './RecordStore';
 import { getEventsKey } from './storageLayout';
 
 /** About 25 events. Adding one rewrites only the last chunk, so its cost does not grow with the trip. */
-const MAXIMUM_CHUNK_LENGTH = 4096;
+const MAX_CHUNK_LENGTH = 4096;
 
 /** A trip's events in consecutively numbered chunks, one JSON record a line. */
 export class EventLog {
@@ -16,7 +16,7 @@ export class EventLog {
     const line = serializeRecord(drivingEventSchema, event);
     const { tripId } = event;
     let index = this.lastChunk.tripId === tripId ? this.lastChunk.index : 0;
-    while ((keyValues.get(getEventsKey(tripId, index))?.length ?? 0) >= MAXIMUM_CHUNK_LENGTH) index += 1;
+    while ((keyValues.get(getEventsKey(tripId, index))?.length ?? 0) >= MAX_CHUNK_LENGTH) index += 1;
     const chunk = keyValues.get(getEventsKey(tripId, index));
     keyValues.set(getEventsKey(tripId, index), chunk === null ? line : `${chunk}\n${line}`);
     this.lastChunk = { tripId, index };

@@ -1,5 +1,5 @@
 /** Bounds memory when a failing disk rejects writes to ever new paths for hours. */
-const MAXIMUM_PROBLEM_COUNT = 200;
+const MAX_PROBLEM_COUNT = 200;
 
 export interface StorageProblem {
   /** `damaged`: stored data failed validation and was left in place. `failed`: an operation threw. */
@@ -44,6 +44,6 @@ export class ProblemLog {
     this.problems.delete(problem.location);
     this.problems.set(problem.location, problem);
     const [oldestLocation] = this.problems.keys();
-    if (this.problems.size > MAXIMUM_PROBLEM_COUNT && oldestLocation) this.problems.delete(oldestLocation);
+    if (this.problems.size > MAX_PROBLEM_COUNT && oldestLocation) this.problems.delete(oldestLocation);
   }
 }

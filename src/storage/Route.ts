@@ -3,7 +3,7 @@ import { decodeCell, encodeCell, type RowLayout, type Rows } from './RowFile';
 import { formatIso } from './Timeline';
 
 /** More points than this make a map or chart slow without looking different. */
-const MAXIMUM_DISPLAY_POINT_COUNT = 2000;
+const MAX_DISPLAY_POINT_COUNT = 2000;
 const MS_PER_DAY = 86_400_000;
 /** About 1 cm. */
 const DEGREE_SCALE = 1e7;
@@ -56,9 +56,9 @@ export class Route {
   }
 
   /** Every point of a short route; of a longer one, both ends and the sharpest corner of each equal span. */
-  getDisplayPoints(maximumCount = MAXIMUM_DISPLAY_POINT_COUNT): RoutePoint[] {
-    if (this.pointCount <= maximumCount) return this.rows.offsets.map((_, index) => this.decodePoint(index));
-    const spanCount = maximumCount - 2;
+  getDisplayPoints(maxCount = MAX_DISPLAY_POINT_COUNT): RoutePoint[] {
+    if (this.pointCount <= maxCount) return this.rows.offsets.map((_, index) => this.decodePoint(index));
+    const spanCount = maxCount - 2;
     const getSpanStart = (spanIndex: number): number =>
       1 + Math.floor((spanIndex * (this.pointCount - 2)) / spanCount);
     const points = [this.decodePoint(0)];

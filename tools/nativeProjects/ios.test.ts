@@ -18,7 +18,7 @@ interface ProjectItem {
   children?: { value: string }[];
 }
 
-function readLocalisedStrings(language: string) {
+function readLocalizedStrings(language: string) {
   const text = readText(`${APP_DIRECTORY}/Supporting/${language}.lproj/InfoPlist.strings`);
   return Object.fromEntries([...text.matchAll(/^"(\w+)" = "(.+)";$/gm)].map((match) => [match[1], match[2]]));
 }
@@ -66,11 +66,11 @@ test('the Podfile compiles exactly these permission handlers', () => {
 });
 
 test.each(['en', 'ja'])('the name and every purpose string are localised in %s', (language) => {
-  expect(Object.keys(readLocalisedStrings(language))).toEqual(['CFBundleDisplayName', ...purposeKeys]);
+  expect(Object.keys(readLocalizedStrings(language))).toEqual(['CFBundleDisplayName', ...purposeKeys]);
 });
 
 test('the English strings are those of Info.plist', () => {
-  expect(info).toMatchObject(readLocalisedStrings('en'));
+  expect(info).toMatchObject(readLocalizedStrings('en'));
 });
 
 test('GPS is a required capability', () => {

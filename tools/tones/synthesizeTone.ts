@@ -6,7 +6,7 @@ const PEAK_AMPLITUDE = 0.9 * 32_767;
 /** A note that starts or ends within less than this clicks. */
 const RAMP_S = 0.006;
 /** The second harmonic carries a note over road noise on a phone's small speaker. */
-const HARMONIC_SHARE = 0.25;
+const HARMONIC_FRACTION = 0.25;
 
 interface Pattern {
   /** One note for each frequency. */
@@ -33,7 +33,7 @@ function getAmplitude(pattern: Pattern, timeS: number): number {
   const noteTimeS = timeS % periodS;
   const phase = 2 * Math.PI * (pattern.frequenciesHz[Math.floor(timeS / periodS)] ?? 0) * noteTimeS;
   const ramp = Math.max(0, Math.min(1, noteTimeS / RAMP_S, (pattern.noteDurationS - noteTimeS) / RAMP_S));
-  const wave = (1 - HARMONIC_SHARE) * Math.sin(phase) + HARMONIC_SHARE * Math.sin(2 * phase);
+  const wave = (1 - HARMONIC_FRACTION) * Math.sin(phase) + HARMONIC_FRACTION * Math.sin(2 * phase);
   return wave * ramp * Math.exp(-pattern.decayPerS * noteTimeS);
 }
 

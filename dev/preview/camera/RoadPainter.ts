@@ -45,11 +45,11 @@ export class RoadPainter {
 
   fillBox(
     color: string,
-    [centerX, bottom, width, height]: [number, number, number, number],
+    [centreX, bottom, width, height]: [number, number, number, number],
     radius = 0,
   ): void {
     this.context.beginPath();
-    this.context.roundRect(centerX - width / 2, bottom, width, height, radius);
+    this.context.roundRect(centreX - width / 2, bottom, width, height, radius);
     this.context.fillStyle = color;
     this.context.fill();
   }

@@ -5,7 +5,7 @@ import { Select } from './Select';
 
 const SKIP_DURATION_MS = 30_000;
 const LOW_FREE_BYTES = 300e6;
-const AMPLE_FREE_BYTES = 32e9;
+const NORMAL_FREE_BYTES = 32e9;
 const THERMAL_STATES: Record<ThermalState, string> = {
   nominal: 'Nominal',
   fair: 'Fair',
@@ -19,7 +19,7 @@ export function Injections({ phone }: { phone: PreviewPhone }): ReactElement {
   const conditions: Record<string, (isOn: boolean) => void> = {
     'Phone call': (isOn) => status.isInCall.set(isOn),
     'Lost GPS': (isOn) => (drive.hasFixes = !isOn),
-    'Low storage': (isOn) => (files.freeBytes = isOn ? LOW_FREE_BYTES : AMPLE_FREE_BYTES),
+    'Low storage': (isOn) => (files.freeBytes = isOn ? LOW_FREE_BYTES : NORMAL_FREE_BYTES),
     'Another app in front': (isOn) => status.isInForeground.set(!isOn),
     Offline: (isOn) => status.isOnline.set(!isOn),
   };

@@ -161,8 +161,8 @@ export class SimulatedVehicle {
   }
 
   private measureVector(vector: Vector3, quantity: 'accelMps2' | 'gyroRadps'): Vector3 {
-    const roadShare = Math.min(1, this.speedMps / TOWN_SPEED_MPS);
-    const noise = IDLE_VIBRATION[quantity] + roadShare * ROAD_VIBRATION[quantity];
+    const roadFraction = Math.min(1, this.speedMps / TOWN_SPEED_MPS);
+    const noise = IDLE_VIBRATION[quantity] + roadFraction * ROAD_VIBRATION[quantity];
     const { x, y, z } = rotateToPhoneAxes(vector, this.mount);
     return { x: x + this.drawNoise(noise), y: y + this.drawNoise(noise), z: z + this.drawNoise(noise) };
   }

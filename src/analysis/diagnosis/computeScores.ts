@@ -1,4 +1,5 @@
 import type { Diagnosis, DrivingEvent } from '../../storage/recordSchemas';
+import { getMean } from '../statistics';
 
 export const MIN_DIAGNOSIS_DISTANCE_M = 1000;
 export const MAX_SCORE = 100;
@@ -35,8 +36,7 @@ export function computeScores(distanceM: number, events: TypedEvents): Scores | 
     steer: computeSubScore('steer'),
     distance: computeSubScore('distance'),
   };
-  const values = Object.values(subScores);
-  return { total: Math.round(values.reduce((sum, value) => sum + value) / values.length), ...subScores };
+  return { total: Math.round(getMean(Object.values(subScores))), ...subScores };
 }
 
 export function countEvents(events: TypedEvents, subScore: SubScore): number {

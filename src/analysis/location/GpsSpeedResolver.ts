@@ -9,10 +9,10 @@ export const MAX_DRIFT_SPEED_MPS = 1.2;
 const CLEAR_MOTION_SPEED_MPS = 3;
 /** Tyres cannot brake harder than about 1 g, and a receiver's smoothing shows half of that at most. */
 const MAX_REPORTED_DECELERATION_MPS2 = 5;
-/** A moving car's positions advance at more than this share of its speed, even through a U-turn. */
-const MIN_ADVANCE_SHARE = 0.5;
-/** A car that is stopping covers clearly less than this share of its mean speed in its last step. */
-const MIN_STEADY_SHARE = 0.9;
+/** A moving car's positions advance at more than this fraction of its speed, even through a U-turn. */
+const MIN_ADVANCE_FRACTION = 0.5;
+/** A car that is stopping covers clearly less than this fraction of its mean speed in its last step. */
+const MIN_STEADY_FRACTION = 0.9;
 /** With more scatter than this, a single step says nothing of the speed. */
 const MAX_STEP_SCATTER_M = 3;
 /**
@@ -51,7 +51,7 @@ export class GpsSpeedResolver {
     this.hasPositionChanged ||= getDistanceM(previousFix, fix) > 0;
     this.previousFix = fix;
 
-    this.isZeroFalse = fix.speedMps === 0 && this.checkMotionContinues(meanSpeedMps ?? 0, elapsedS);
+    this.isZeroFalse = fix.speedMps === 0 && this.isMotionContinuing(meanSpeedMps ?? 0, elapsedS);
     // After a start the mean is slow to rise, and the filter already shows the motion.
     const isFilterClear =
       meanSpeedMps !== null && filteredSpeedMps !== null && filteredSpeedMps > CLEAR_MOTION_SPEED_MPS;
@@ -66,14 +66,14 @@ export class GpsSpeedResolver {
   }
 
   /** At a real stop the mean speed stays high for some seconds, so it alone does not refute a reported 0. */
-  private checkMotionContinues(meanSpeedMps: number, elapsedS: number): boolean {
+  private isMotionContinuing(meanSpeedMps: number, elapsedS: number): boolean {
     if (meanSpeedMps < CLEAR_MOTION_SPEED_MPS) return false;
     if (this.isZeroFalse && this.fixWindow.scatterM > MAX_STEP_SCATTER_M) return true;
     const stepSpeedMps = this.fixWindow.getStepSpeedMps() ?? 0;
     const isAbruptDrop = this.previousSpeedMps > MAX_REPORTED_DECELERATION_MPS2 * elapsedS;
     return isAbruptDrop || this.isZeroFalse
-      ? stepSpeedMps > MIN_ADVANCE_SHARE * this.previousSpeedMps
-      : stepSpeedMps > MIN_STEADY_SHARE * meanSpeedMps;
+      ? stepSpeedMps > MIN_ADVANCE_FRACTION * this.previousSpeedMps
+      : stepSpeedMps > MIN_STEADY_FRACTION * meanSpeedMps;
   }
 
   /** Returns true while `reportedMps` is stuck above what the positions show. */
@@ -82,7 +82,7 @@ export class GpsSpeedResolver {
     if (reportedMps === 0 || advanceMps === null || !this.hasPositionChanged) {
       this.shortfallM = 0;
     } else {
-      const changeM = (MIN_ADVANCE_SHARE * reportedMps - advanceMps) * elapsedS;
+      const changeM = (MIN_ADVANCE_FRACTION * reportedMps - advanceMps) * elapsedS;
       this.shortfallM = clamp(this.shortfallM + changeM, 0, MAX_SHORTFALL_RATIO * limitM);
     }
     return this.shortfallM > limitM;

@@ -13,8 +13,8 @@ const MAX_INTERPOLATED_INTERVAL_S = 3.5;
 const UNSEEN_ACCELERATION_MPS2 = 1.5;
 /** A leg is a few car lengths, or a gap; no route between its ends is more than twice the straight line. */
 const MAX_DETOUR_RATIO = 2;
-/** Bends that the headings at the ends of a gap do not show add about this share to its length. */
-const UNSEEN_BEND_SHARE = 0.01;
+/** Bends that the headings at the ends of a gap do not show add about this fraction to its length. */
+const UNSEEN_BEND_FRACTION = 0.01;
 
 /** A stretch of the trip from one confirmed position to the next that is clearly elsewhere. */
 export class Leg {
@@ -64,7 +64,7 @@ export class Leg {
     if (!this.hasReceiverSpeedOnly) return arcM;
 
     const toleranceM = Math.hypot(start.accuracyM, end.accuracyM);
-    const boundedM = clamp(integratedM, arcM - toleranceM, arcM * (1 + UNSEEN_BEND_SHARE) + toleranceM);
+    const boundedM = clamp(integratedM, arcM - toleranceM, arcM * (1 + UNSEEN_BEND_FRACTION) + toleranceM);
     return Math.min(
       clamp(boundedM, integratedM - gapErrorM, integratedM + gapErrorM),
       MAX_DETOUR_RATIO * chordM,

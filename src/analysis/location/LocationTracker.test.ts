@@ -51,7 +51,7 @@ describe.each<[string, (fix: LocationFix) => LocationFix]>([
     const drive = createDrive({ speedKmh: 36 });
     drive.mapFix = mapFix;
     for (let side = 0; side < 4; side++) drive.advance(30_000).advance(5000, { yawRateRadps: Math.PI / 10 });
-    expect(Math.abs(drive.advance(1).finish().distanceErrorShare)).toBeLessThan(0.02);
+    expect(Math.abs(drive.advance(1).finish().distanceErrorFraction)).toBeLessThan(0.02);
   });
 
   test('gives the speed within 5 s', () => {
@@ -76,7 +76,7 @@ describe.each<[string, (fix: LocationFix) => LocationFix]>([
   test.each([3000, 20_000])('adds no distance for a jump of 300 m that lasts %d ms', (durationMs) => {
     const drive = injectFault(createDrive(), durationMs, (fix) => mapFix(shiftEast(fix, 300)));
     drive.mapFix = mapFix;
-    expect(Math.abs(finishAfterMinute(drive).distanceErrorShare)).toBeLessThan(0.03);
+    expect(Math.abs(finishAfterMinute(drive).distanceErrorFraction)).toBeLessThan(0.03);
   });
 });
 
@@ -124,7 +124,7 @@ describe('a speed that drops to 0 while the car moves', () => {
 
   test('loses no distance', () => {
     const drive = finishAfterMinute(injectFault(createDrive(), 20_000, dropSpeed));
-    expect(Math.abs(drive.distanceErrorShare)).toBeLessThan(0.01);
+    expect(Math.abs(drive.distanceErrorFraction)).toBeLessThan(0.01);
   });
 
   test('is believed when the positions stop too', () => {
@@ -176,7 +176,7 @@ describe('a 90 s tunnel', () => {
       (drive) => drive.advance(45_000, { yawRateRadps: 0.02 }).advance(45_000, { yawRateRadps: -0.02 }),
     ],
   ])('%s is measured within 2%%', (_, driveInside) => {
-    expect(Math.abs(driveTunnel(driveInside).distanceErrorShare)).toBeLessThan(0.02);
+    expect(Math.abs(driveTunnel(driveInside).distanceErrorFraction)).toBeLessThan(0.02);
   });
 
   test('with bends that its ends do not show is measured within 2% by the gyroscope', () => {
@@ -184,7 +184,7 @@ describe('a 90 s tunnel', () => {
       (inside) => [1, -1, -1, 1].forEach((sign) => inside.advance(22_500, { yawRateRadps: sign * 0.04 })),
       { hasMotion: true, motionRateHz: 50 },
     );
-    expect(Math.abs(drive.distanceErrorShare)).toBeLessThan(0.02);
+    expect(Math.abs(drive.distanceErrorFraction)).toBeLessThan(0.02);
   });
 
   test('gives no manoeuvre at an exit with another speed', () => {
@@ -202,7 +202,7 @@ describe('a 90 s tunnel', () => {
         return { ...fix, ...addOffset(fix, { eastM: 0, northM: 200 }), speedMps: 0 };
       return fix.timestampMs > 20_000 && fix.timestampMs < 110_000 ? null : fix;
     };
-    expect(Math.abs(drive.advance(130_001).finish().distanceErrorShare)).toBeLessThan(0.02);
+    expect(Math.abs(drive.advance(130_001).finish().distanceErrorFraction)).toBeLessThan(0.02);
   });
 });
 
@@ -219,11 +219,11 @@ test('a queue that only creeps is counted', () => {
   const drive = createDrive({ speedKmh: 3 })
     .advance(10 * MINUTE_MS + 1)
     .finish();
-  expect(Math.abs(drive.distanceErrorShare)).toBeLessThan(0.03);
+  expect(Math.abs(drive.distanceErrorFraction)).toBeLessThan(0.03);
 });
 
 test('fixes that come only every 10 s still give a route and a distance', () => {
   const drive = createDrive();
   drive.mapFix = (fix) => (fix.timestampMs % 10_000 === 0 ? fix : null);
-  expect(Math.abs(drive.advance(2 * MINUTE_MS + 1).finish().distanceErrorShare)).toBeLessThan(0.01);
+  expect(Math.abs(drive.advance(2 * MINUTE_MS + 1).finish().distanceErrorFraction)).toBeLessThan(0.01);
 });

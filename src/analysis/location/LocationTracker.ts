@@ -5,7 +5,7 @@ import { createGpsReading, FIX_TIMEOUT_MS, type GpsReading } from './GpsReading'
 import { GpsSpeedResolver } from './GpsSpeedResolver';
 import { Odometer } from './Odometer';
 import { RouteBuilder } from './RouteBuilder';
-import { Track } from './Track';
+import { FixTrack } from './FixTrack';
 
 /** Cleans the fixes into a route, a distance and a speed. It needs no motion sensor. */
 export class LocationTracker {
@@ -14,7 +14,7 @@ export class LocationTracker {
   private readonly validator = new FixValidator();
   private readonly fixWindow = new FixWindow();
   private readonly speedResolver = new GpsSpeedResolver(this.fixWindow);
-  private readonly track = new Track();
+  private readonly track = new FixTrack();
   private readonly routeBuilder: RouteBuilder;
   private reading: GpsReading | null = null;
   private smoothedFix: LocationFix | null = null;

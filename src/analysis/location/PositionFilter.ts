@@ -10,7 +10,7 @@ const INITIAL_VELOCITY_DEVIATION_MPS = 15;
 /** Ordinary driving changes velocity by about 1.5 m/s in a second. */
 const VELOCITY_VARIANCE_RATE_M2PS3 = 1.5 ** 2;
 /** A receiver's accuracy is mostly a slowly varying offset; about a quarter changes from fix to fix. */
-const ACCURACY_NOISE_SHARE = 0.25;
+const ACCURACY_NOISE_FRACTION = 0.25;
 /**
  * A reflection lasts for several fixes, so the scatter between neighbours shows only about half of the error.
  */
@@ -45,7 +45,7 @@ export class PositionFilter {
   /**
    * Returns false if the fix is a jump, whatever accuracy it claims; the position is then a prediction.
    * @param speedChangeMps The change in the receiver's speed since its previous fix, which explains a
-   * surprise.
+   * large residual.
    */
   addFix(fix: LocationFix, scatterM: number, speedChangeMps: number): boolean {
     this.covariance.addVariance(VELOCITY, speedChangeMps ** 2);
@@ -80,5 +80,5 @@ export class PositionFilter {
 }
 
 function getNoiseM(fix: LocationFix, scatterM: number): number {
-  return Math.max(MIN_NOISE_M, ERROR_PER_SCATTER * scatterM, ACCURACY_NOISE_SHARE * fix.accuracyM);
+  return Math.max(MIN_NOISE_M, ERROR_PER_SCATTER * scatterM, ACCURACY_NOISE_FRACTION * fix.accuracyM);
 }

@@ -20,7 +20,7 @@ const MAX_MOUNT_YAW_RAD = 35 * RADIANS_PER_DEGREE;
 /** Slope and camber change by about 1.5% in a second of driving. */
 const ROAD_TILT_NOISE_RAD2PS = 0.015 ** 2;
 /**
- * The tilt that a well-sampled gyroscope misses, and the share of any rotation that its scale errors
+ * The tilt that a well-sampled gyroscope misses, and the fraction of any rotation that its scale errors
  * misplace.
  */
 const GYRO_NOISE_FLOOR_RAD2PS = 0.001 ** 2;
@@ -61,9 +61,7 @@ export class Attitude {
   axes: LevelAxes;
   /** Left is positive. Null without a gyroscope. */
   yawRateRadps: number | null = null;
-  /**
-   * The share of the measured rotation that is applied: 0 without a gyroscope, or when vibration swamps it.
-   */
+  /** The applied fraction of the measured rotation: 0 without a gyroscope, or when vibration swamps it. */
   gyroWeight = 0;
   /** The variance that the last step added to each leak, in (m/s^2)^2. */
   leakVariance = 0;
@@ -117,7 +115,7 @@ export class Attitude {
   }
 
   /** At rest, whatever the gyroscope reads is its bias. */
-  learnBiasAtRest({ durationS, gyroRadps }: MotionStep): void {
+  estimateBiasAtRest({ durationS, gyroRadps }: MotionStep): void {
     if (!gyroRadps || getLength(gyroRadps) > MAX_GYRO_BIAS_RADPS) return;
     this.biasMeanS = Math.min(REST_BIAS_MEAN_S.max, this.biasMeanS + durationS);
     this.gyroBiasRadps = interpolateVectors(this.gyroBiasRadps, gyroRadps, durationS / this.biasMeanS);

@@ -20,7 +20,7 @@ const ERROR_COUNT = 6;
 const SLOT_DEVIATION_COUNT = 2;
 /** The resolution at which a duration is measured. */
 const SLOT_MS = 10;
-/** A mount turns about this share of a jolt along one axis into shake along the others. */
+/** A mount turns about this fraction of a jolt along one axis into shake along the others. */
 const CROSS_AXIS_COUPLING = 0.5;
 /** Shake that spans two steps does not stick out, so the measure sees only about half of the vibration. */
 const VIBRATION_PER_EXCESS = 2;
@@ -64,7 +64,7 @@ export class AxisSignal {
   }
 
   /** A short, strong jolt lifts a mean too, so this counts the time actually spent over the threshold. */
-  checkSustained(centreMs: number, thresholdG: number): boolean {
+  isSustained(centreMs: number, thresholdG: number): boolean {
     const slotThresholdG = thresholdG - SLOT_DEVIATION_COUNT * this.vibrationG;
     let overThresholdMs = 0;
     const endMs = Math.min(this.endMs, centreMs + MIN_DURATION_MS);

@@ -10,7 +10,9 @@ const RECOVERY_START_MS = 1_000_000;
 
 /** Mostly in the plausible range, so that faulty values reach estimators that are running. */
 function arbitraryValue(min: number, max: number): fc.Arbitrary<number> {
-  const plausible = fc.integer({ min: 0, max: 1000 }).map((share) => min + ((max - min) * share) / 1000);
+  const plausible = fc
+    .integer({ min: 0, max: 1000 })
+    .map((fraction) => min + ((max - min) * fraction) / 1000);
   return fc.oneof({ arbitrary: plausible, weight: 20 }, fc.double(), fc.constantFrom(0, NaN, Infinity, -1e9));
 }
 

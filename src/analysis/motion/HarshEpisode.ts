@@ -3,8 +3,8 @@ import type { AxisSignal } from './AxisSignal';
 import type { HarshType, Manoeuvre } from './EgoEvents';
 import type { MotionStep } from './MotionSampler';
 
-/** A manoeuvre lasts until it has eased to this share of its threshold, so a wavering one counts once. */
-const RELEASE_SHARE = 0.6;
+/** A manoeuvre lasts until it has eased to this fraction of its threshold, so a wavering one counts once. */
+const RELEASE_FRACTION = 0.6;
 const HOLD_OFF_MS = 3000;
 /** The resolution at which an onset is searched for. */
 const SEARCH_INTERVAL_MS = 20;
@@ -42,7 +42,7 @@ export class HarshEpisode {
     }
     const levelG = signal.getLevelG(step.timestampMs);
     this.manoeuvre.magnitude = Math.max(this.manoeuvre.magnitude, levelG);
-    if (levelG < RELEASE_SHARE * this.rule.thresholdG) this.close();
+    if (levelG < RELEASE_FRACTION * this.rule.thresholdG) this.close();
   }
 
   close(): void {
@@ -67,7 +67,7 @@ export class HarshEpisode {
       timestampMs += SEARCH_INTERVAL_MS
     ) {
       const magnitude = signal.getLevelG(timestampMs);
-      if (magnitude >= thresholdG && signal.checkSustained(timestampMs, thresholdG)) {
+      if (magnitude >= thresholdG && signal.isSustained(timestampMs, thresholdG)) {
         return { type, timestampMs, magnitude, ...context };
       }
     }

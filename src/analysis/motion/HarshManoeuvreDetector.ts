@@ -22,8 +22,8 @@ const HARD_BRAKE = { type: 'hardBrake', thresholdG: 0.4, minSpeedKmh: null } as 
 const SHARP_TURN = { type: 'sharpTurn', thresholdG: 0.4, minSpeedKmh: 15 } as const;
 /** A step is judged this late, when GPS has checked the tilt and a slipping mount has shown itself. */
 const JUDGEMENT_DELAY_MS = 3000;
-/** A step under this share of a threshold is no onset, and is skipped to save time. */
-const CANDIDATE_SHARE = 0.7;
+/** A step under this fraction of a threshold is no onset, and is skipped to save time. */
+const CANDIDATE_FRACTION = 0.7;
 /** Tyres cannot give more: it is a collision or a pothole. */
 const MAX_TYRE_ACCEL_MPS2 = 1.5 * GRAVITY_MPS2;
 
@@ -131,7 +131,7 @@ export class HarshManoeuvreDetector {
     up: Vector3,
   ): void {
     const stepG = getDotProduct(step.accelMps2, direction) / GRAVITY_MPS2;
-    if (!episode.isOpen && stepG < CANDIDATE_SHARE * episode.rule.thresholdG) return;
+    if (!episode.isOpen && stepG < CANDIDATE_FRACTION * episode.rule.thresholdG) return;
 
     const steps = this.listStepsAround(step.timestampMs, up);
     if (steps.includes(step))

@@ -69,7 +69,7 @@ export class InertialNavigator {
     }
     if (standstill.isStationary) {
       speedFilter.holdAtRest(step);
-      if (standstill.isQuiet) attitude.learnBiasAtRest(step);
+      if (standstill.isQuiet) attitude.estimateBiasAtRest(step);
     }
     this.lateralFilter.addStep(step, {
       isStationary: standstill.isStationary,

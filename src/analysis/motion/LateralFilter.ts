@@ -6,7 +6,7 @@ import type { Attitude } from './Attitude';
 import type { MotionStep } from './MotionSampler';
 import {
   AT_REST,
-  doubtTilt,
+  inflateTiltVariance,
   getStepVariance,
   INITIAL_DRIFT_MPS3,
   INITIAL_LEAK_MPS2,
@@ -23,7 +23,7 @@ const MOUNT_YAW_VARIANCE_RATE = RADIANS_PER_DEGREE ** 2 / 300;
 const MIN_ALIGNMENT_ACCEL_MPS2 = 0.8;
 const SMOOTHING_TIME_CONSTANT_S = 0.3;
 /** Body roll and tyre slip make the lateral acceleration differ from speed times yaw rate by this much. */
-const MODEL_ERROR = { deviationMps2: 0.3, share: 0.15, correlationS: 1 };
+const MODEL_ERROR = { deviationMps2: 0.3, fraction: 0.15, correlationS: 1 };
 /** Stands for an unknown speed when judging how much a yaw rate may explain. */
 const TYPICAL_SPEED_MPS = 15;
 /** At an unknown speed, what a yaw rate explains stays wrong for the whole of a long bend. */
@@ -83,17 +83,19 @@ export class LateralFilter {
 
   /** At rest, whatever acceleration remains is a tilt error. */
   enterRest(): void {
-    if (this.accelMps2) doubtTilt(this.covariance, getDotProduct(this.accelMps2, this.attitude.axes.left));
+    if (this.accelMps2)
+      inflateTiltVariance(this.covariance, getDotProduct(this.accelMps2, this.attitude.axes.left));
   }
 
   private getPrior(
     { isStationary, velocityMps, gpsYawRateRadps }: LateralEvidence,
     expectedMps2: number,
   ): AccelPrior {
-    const { deviationMps2, share, correlationS } = MODEL_ERROR;
+    const { deviationMps2, fraction, correlationS } = MODEL_ERROR;
     if (isStationary) return AT_REST;
     if (this.attitude.yawRateRadps !== null) {
-      const errorMps2 = velocityMps === null ? TYPICAL_SPEED_MPS * this.yawRateRadps : share * expectedMps2;
+      const errorMps2 =
+        velocityMps === null ? TYPICAL_SPEED_MPS * this.yawRateRadps : fraction * expectedMps2;
       const isUnexplainedBend = velocityMps === null && Math.abs(errorMps2) > deviationMps2;
       return {
         deviationMps2: deviationMps2 + Math.abs(errorMps2),

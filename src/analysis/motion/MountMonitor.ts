@@ -18,9 +18,9 @@ const MAX_QUICK_TILT_RAD = 12 * RADIANS_PER_DEGREE;
 const QUICK_TILT_MS = 1000;
 const NOISE_DEVIATION_COUNT = 4;
 /**
- * The accelerometer must see this share of a tilt, since a slow gyroscope turns a pothole into a rotation.
+ * The accelerometer must see this fraction of a tilt, since a slow gyroscope turns a pothole into a rotation.
  */
-const MIN_CONFIRMED_SHARE = 0.6;
+const MIN_CONFIRMED_FRACTION = 0.6;
 const DIRECTION_WINDOW_MS = 400;
 /**
  * A car yaws this fast only on a tight circle, and half its centripetal acceleration there is the least to
@@ -33,10 +33,10 @@ const MIN_STEADY_TILT_RAD = 17 * RADIANS_PER_DEGREE;
 const STEADY_TILT_MS = 1600;
 const MAX_STEADY_CHANGE_RAD = 3 * RADIANS_PER_DEGREE;
 /**
- * A manoeuvre lengthens the reading and a tilt does not; under this share of the lengthening it is a tilt. A
- * gyroscope would normally have seen it already, so with one the evidence must be stronger.
+ * A manoeuvre lengthens the reading and a tilt does not; under this fraction of the lengthening it is a
+ * tilt. A gyroscope would normally have seen it already, so with one the evidence must be stronger.
  */
-const MAX_LENGTHENING_SHARE = { withGyroscope: 0.1, withoutGyroscope: 0.25 };
+const MAX_LENGTHENING_FRACTION = { withGyroscope: 0.1, withoutGyroscope: 0.25 };
 /** Tyres lean the reading by 45 degrees at most, and a pothole by a little more. A held phone reads 1 g. */
 const MAX_GRIP_ANGLE_RAD = 55 * RADIANS_PER_DEGREE;
 const MAX_HELD_READING_MPS2 = 1.2 * GRAVITY_MPS2;
@@ -76,13 +76,13 @@ export class MountMonitor {
 
     const isOffLevel =
       getAngleRad(up, usualUp) > MAX_SLOW_TILT_RAD || getCameraElevationRad(up) > MAX_ELEVATION_RAD;
-    if (isOffLevel || (step.gyroRadps && (this.checkQuickTilt(step) || this.checkSwivel(up)))) {
+    if (isOffLevel || (step.gyroRadps && (this.hasQuickTilt(step) || this.hasSwivel(up)))) {
       return step.timestampMs - QUICK_TILT_MS - DIRECTION_WINDOW_MS;
     }
-    return this.checkSteadyTilt(step, up, usualUp) ? -Infinity : null;
+    return this.hasSteadyTilt(step, up, usualUp) ? -Infinity : null;
   }
 
-  private checkQuickTilt({ timestampMs, gyroNoiseRad2ps }: MotionStep): boolean {
+  private hasQuickTilt({ timestampMs, gyroNoiseRad2ps }: MotionStep): boolean {
     const { accelHistory, gyroHistory } = this.sampler;
     const rateRadps = gyroHistory.getRecentMean(QUICK_TILT_MS);
     if ((getLength(rateRadps) * QUICK_TILT_MS) / 1000 < MAX_QUICK_TILT_RAD) return false;
@@ -94,11 +94,11 @@ export class MountMonitor {
     const confirmedRad = getDotProduct(subtractVectors(after, before), normalizeVector(tiltRate));
     const noiseRad = NOISE_DEVIATION_COUNT * Math.sqrt((gyroNoiseRad2ps * QUICK_TILT_MS) / 1000);
     return (
-      tiltRad > MAX_QUICK_TILT_RAD + noiseRad && confirmedRad > MIN_CONFIRMED_SHARE * Math.min(1, tiltRad)
+      tiltRad > MAX_QUICK_TILT_RAD + noiseRad && confirmedRad > MIN_CONFIRMED_FRACTION * Math.min(1, tiltRad)
     );
   }
 
-  private checkSwivel(up: Vector3): boolean {
+  private hasSwivel(up: Vector3): boolean {
     const { accelHistory, gyroHistory } = this.sampler;
     const yawRateRadps = getDotProduct(gyroHistory.getRecentMean(DIRECTION_WINDOW_MS), up);
     if (Math.abs(yawRateRadps) < MIN_SWIVEL_RATE_RADPS) return false;
@@ -107,14 +107,14 @@ export class MountMonitor {
   }
 
   /** Needs no gyroscope. */
-  private checkSteadyTilt({ timestampMs, gyroRadps }: MotionStep, up: Vector3, usualUp: Vector3): boolean {
+  private hasSteadyTilt({ timestampMs, gyroRadps }: MotionStep, up: Vector3, usualUp: Vector3): boolean {
     const { accelHistory } = this.sampler;
-    const maxShare = MAX_LENGTHENING_SHARE[gyroRadps ? 'withGyroscope' : 'withoutGyroscope'];
+    const maxFraction = MAX_LENGTHENING_FRACTION[gyroRadps ? 'withGyroscope' : 'withoutGyroscope'];
     const isTilted = (accelMps2: Vector3): boolean => {
       const angleRad = Math.min(getAngleRad(accelMps2, up), getAngleRad(accelMps2, usualUp));
       const lengthening = 1 / Math.cos(Math.min(angleRad, MAX_GRIP_ANGLE_RAD)) - 1;
       const lengthError = Math.abs(getLength(accelMps2) / this.gravityMps2 - 1);
-      return angleRad > MIN_STEADY_TILT_RAD && lengthError < maxShare * lengthening;
+      return angleRad > MIN_STEADY_TILT_RAD && lengthError < maxFraction * lengthening;
     };
     const secondHalf = accelHistory.getRecentMean(STEADY_TILT_MS / 2);
     const isBeyondGrip =

@@ -5,7 +5,7 @@ import type { Attitude } from './Attitude';
 import type { MotionStep } from './MotionSampler';
 import {
   AT_REST,
-  doubtTilt,
+  inflateTiltVariance,
   getStepVariance,
   INITIAL_DRIFT_MPS3,
   INITIAL_LEAK_MPS2,
@@ -33,10 +33,10 @@ const SPEED_DEVIATION_MPS = { receiver: 0.6, positions: 2 };
 const LAG_SPREAD_S = { fresh: 0.3, repeated: 1 };
 const ACCEL_NOISE_MPS2 = 0.1;
 /**
- * The share of an acceleration that the body's pitch and the mount's flex can misplace. It is large in a hard
- * manoeuvre, which also keeps the receiver, at its worst just then, from moving the tilt.
+ * The fraction of an acceleration that the body's pitch and the mount's flex can misplace. It is large in a
+ * hard manoeuvre, which also keeps the receiver, at its worst just then, from moving the tilt.
  */
-const ACCEL_ERROR_SHARE = { ordinary: 0.15, hard: 0.5 };
+const ACCEL_ERROR_FRACTION = { ordinary: 0.15, hard: 0.5 };
 const MIN_HARD_ACCEL_MPS2 = 2.5;
 /** The speed is trusted for this long after a reading, whatever its deviation. */
 const READING_TIMEOUT_MS = 2500;
@@ -120,11 +120,12 @@ export class SpeedFilter {
     this.velocityMps += forwardMps2 * durationS;
     propagateTilt(covariance, attitude, durationS);
     covariance.propagate(SPEED, LEAK, -durationS);
-    const errorShare = ACCEL_ERROR_SHARE[Math.abs(forwardMps2) > MIN_HARD_ACCEL_MPS2 ? 'hard' : 'ordinary'];
+    const errorFraction =
+      ACCEL_ERROR_FRACTION[Math.abs(forwardMps2) > MIN_HARD_ACCEL_MPS2 ? 'hard' : 'ordinary'];
     const crosstalkMps2 = attitude.mountYawDeviationRad * getDotProduct(accelMps2, attitude.axes.left);
     covariance.addVariance(
       SPEED,
-      (ACCEL_NOISE_MPS2 ** 2 + (errorShare * forwardMps2) ** 2 + crosstalkMps2 ** 2) * durationS,
+      (ACCEL_NOISE_MPS2 ** 2 + (errorFraction * forwardMps2) ** 2 + crosstalkMps2 ** 2) * durationS,
     );
     covariance.addVariance(LAG, LAG_VARIANCE_RATE * durationS);
     if (!this.isTrusted) this.applyAccelPrior(ORDINARY_DRIVING, durationS, forwardMps2);
@@ -132,7 +133,7 @@ export class SpeedFilter {
 
   /** At rest, whatever acceleration remains is a tilt error. */
   enterRest(): void {
-    doubtTilt(this.covariance, this.getAccelMps2(SMOOTHING_MS));
+    inflateTiltVariance(this.covariance, this.getAccelMps2(SMOOTHING_MS));
   }
 
   /** Call it after `addStep` for each step at rest. */
@@ -148,12 +149,12 @@ export class SpeedFilter {
   }
 
   /** The car has started unnoticed, so its acceleration may have been taken for gravity. */
-  catchUpWithReceiver(): void {
-    doubtTilt(this.covariance, INITIAL_LEAK_MPS2);
-    this.forgetSpeed();
+  resetAfterMissedStart(): void {
+    inflateTiltVariance(this.covariance, INITIAL_LEAK_MPS2);
+    this.resetSpeed();
   }
 
-  forgetSpeed(): void {
+  resetSpeed(): void {
     this.lastReadingMs = -Infinity;
     this.setVelocity(0, UNKNOWN_SPEED_DEVIATION_MPS);
   }
@@ -178,7 +179,7 @@ export class SpeedFilter {
     // A second outlier is no glitch: the receiver's speed replaces ours, and its next readings may move the
     // tilt.
     if (isOutlier) {
-      if (wasTrusted && this.checkAccelSteady()) doubtTilt(covariance, errorMps / OUTLIER_AGE_S);
+      if (wasTrusted && this.isAccelSteady()) inflateTiltVariance(covariance, errorMps / OUTLIER_AGE_S);
       this.setVelocity(this.velocityMps, UNKNOWN_SPEED_DEVIATION_MPS);
     }
     this.applyCorrection(covariance.update(jacobian, variance), this.direction * speedMps - predictedMps);
@@ -199,7 +200,7 @@ export class SpeedFilter {
     };
   }
 
-  private checkAccelSteady(): boolean {
+  private isAccelSteady(): boolean {
     const { accelHistory } = this;
     const meansMps2 = Array.from({ length: STEADY_SECOND_COUNT }, (_, second) => {
       const endMs = accelHistory.endMs - 1000 * second;

@@ -60,13 +60,13 @@ export class StandstillDetector {
 
     const velocityMps = this.pullAwayDetector?.addStep(step, attitude.axes);
     if (!this.isStationary) {
-      if (this.checkRest(timestampMs, reading) && !this.checkCornering(attitude))
+      if (this.hasReachedRest(timestampMs, reading) && !this.isCornering(attitude))
         this.setStationary(true, timestampMs);
     } else if (typeof velocityMps === 'number') {
       speedFilter.pullAway(velocityMps);
       this.setStationary(false, timestampMs);
     } else if (timestampMs - this.lastRestEvidenceMs > MAX_REST_VIBRATION_MS) {
-      speedFilter.forgetSpeed();
+      speedFilter.resetSpeed();
       this.setStationary(false, timestampMs);
     }
   }
@@ -91,26 +91,26 @@ export class StandstillDetector {
     const isStillFalling = isWithinLag && speedMps < (previousReading?.speed?.speedMps ?? 0);
     const isSustained = previousReading?.isAtRest === false || speedMps >= CERTAIN_MOTION_SPEED_MPS;
     if (isAtRest || isStillFalling || !isSustained) return false;
-    this.speedFilter.catchUpWithReceiver();
+    this.speedFilter.resetAfterMissedStart();
     this.setStationary(false, reading.timestampMs);
     return true;
   }
 
   /** A smooth bend is quiet too, and leaves the forward acceleration at 0. */
-  private checkCornering({ axes, yawRateRadps }: Attitude): boolean {
+  private isCornering({ axes, yawRateRadps }: Attitude): boolean {
     if (yawRateRadps !== null) return Math.abs(yawRateRadps) > MAX_GYRO_BIAS_RADPS;
     const lateralMps2 = getDotProduct(this.accelHistory.getRecentMean(ACCEL_WINDOW_MS), axes.left);
     return Math.abs(lateralMps2) > MAX_TILT_ERROR_MPS2;
   }
 
-  private checkRest(timestampMs: number, reading: GpsReading | null): boolean {
+  private hasReachedRest(timestampMs: number, reading: GpsReading | null): boolean {
     const { speedFilter, vibration } = this;
     const { speedMps } = speedFilter;
     const hasJustStarted = timestampMs - this.changedAtMs < MAX_RECEIVER_LAG_MS;
     if (hasJustStarted || !(vibration.isQuiet || reading?.isAtRest)) return false;
 
     const accelMps2 = Math.abs(speedFilter.getAccelMps2(ACCEL_WINDOW_MS));
-    if (this.checkInertialOverruled(reading)) return accelMps2 < MAX_TILT_ERROR_MPS2;
+    if (this.isInertialOverruled(reading)) return accelMps2 < MAX_TILT_ERROR_MPS2;
     if (accelMps2 > MAX_REST_ACCEL_MPS2) return false;
     if (reading?.speed) return speedMps < (reading.isAtRest ? CONFIRMED_STOP_SPEED_MPS : STOP_SPEED_MPS);
     const toleranceMps = vibration.isQuietConclusive ? STOP_DEVIATION_COUNT * speedFilter.deviationMps : 0;
@@ -120,7 +120,7 @@ export class StandstillDetector {
   /**
    * Other evidence can outweigh the inertial speed, which may have gone wrong and needs the rest to recover.
    */
-  private checkInertialOverruled(reading: GpsReading | null): boolean {
+  private isInertialOverruled(reading: GpsReading | null): boolean {
     const { isQuiet, isQuietConclusive, quietMs } = this.vibration;
     if (!reading?.speed)
       return quietMs > MAX_QUIET_BRAKING_MS && isQuietConclusive && !this.speedFilter.isTrusted;

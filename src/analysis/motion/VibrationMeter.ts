@@ -5,10 +5,10 @@ import { getDotProduct } from './vectors';
 /** One cycle of a car body's bounce. */
 const WINDOW_MS = 1000;
 /**
- * Mounts differ fivefold in how much they shake, so quiet is a share of this one's median vibration in
+ * Mounts differ fivefold in how much they shake, so quiet is a fraction of this one's median vibration in
  * motion.
  */
-const QUIET_SHARE = 0.25;
+const QUIET_FRACTION = 0.25;
 const INITIAL_MOVING_MPS2 = 0.4;
 /** From a stiff mount on new asphalt to a loose one on a broken road. */
 const MOVING_RANGE_MPS2 = { min: 0.25, max: 0.8 };
@@ -17,10 +17,10 @@ const MOVING_TIME_CONSTANT_S = 30;
 /** At this speed the road's vibration has nearly reached its usual level. */
 const MIN_CRUISE_SPEED_MPS = 5;
 const CRUISE_TIME_CONSTANT_S = 10;
-/** If a cruising car is quiet for more than this share of the time, quiet is no evidence of rest. */
-const MAX_CRUISE_QUIET_SHARE = 0.2;
+/** If a cruising car is quiet for more than this fraction of the time, quiet is no evidence of rest. */
+const MAX_CRUISE_QUIET_FRACTION = 0.2;
 /** A smooth stretch at walking pace can be quiet for this long. */
-const MAX_LULL_MS = 2000;
+const MAX_MOVING_QUIET_MS = 2000;
 
 /** Measures whether the phone is as still as in a car at rest, and learns whether that proves anything. */
 export class VibrationMeter {
@@ -28,7 +28,7 @@ export class VibrationMeter {
   quietMs = 0;
   private readonly steps: MotionStep[] = [];
   private movingMps2 = INITIAL_MOVING_MPS2;
-  private cruiseQuietShare = 0;
+  private cruiseQuietFraction = 0;
   private cruiseS = 0;
 
   get isQuiet(): boolean {
@@ -37,14 +37,14 @@ export class VibrationMeter {
 
   /** False on a road so smooth, or in a mount so soft, that driving feels like rest. */
   get isQuietConclusive(): boolean {
-    return this.cruiseQuietShare <= MAX_CRUISE_QUIET_SHARE;
+    return this.cruiseQuietFraction <= MAX_CRUISE_QUIET_FRACTION;
   }
 
-  /**
-   * True once this mount has been seen to shake in motion, and has since been still for longer than a lull.
-   */
+  /** True once this mount has been seen to shake in motion, and has since been still for long enough. */
   get isRestProven(): boolean {
-    return this.cruiseS >= CRUISE_TIME_CONSTANT_S && this.isQuietConclusive && this.quietMs >= MAX_LULL_MS;
+    return (
+      this.cruiseS >= CRUISE_TIME_CONSTANT_S && this.isQuietConclusive && this.quietMs >= MAX_MOVING_QUIET_MS
+    );
   }
 
   /** @param speedMps Null when unknown. */
@@ -54,7 +54,7 @@ export class VibrationMeter {
     while (step.timestampMs - (steps[1] ?? step).timestampMs >= WINDOW_MS) steps.shift();
     if (step.timestampMs - (steps[0] ?? step).timestampMs < WINDOW_MS) return;
     const vibrationMps2 = Math.sqrt(Math.max(0, getVariance(steps)));
-    const isQuiet = vibrationMps2 < QUIET_SHARE * this.movingMps2;
+    const isQuiet = vibrationMps2 < QUIET_FRACTION * this.movingMps2;
     this.quietMs = isQuiet ? Math.max(WINDOW_MS, this.quietMs + 1000 * step.durationS) : 0;
 
     const isCruising = speedMps === null ? !isQuiet : speedMps >= MIN_CRUISE_SPEED_MPS;
@@ -65,7 +65,7 @@ export class VibrationMeter {
     );
     this.movingMps2 = clamp(factor * this.movingMps2, MOVING_RANGE_MPS2.min, MOVING_RANGE_MPS2.max);
     const weight = getSmoothingWeight(step.durationS, CRUISE_TIME_CONSTANT_S);
-    this.cruiseQuietShare += weight * (Number(isQuiet) - this.cruiseQuietShare);
+    this.cruiseQuietFraction += weight * (Number(isQuiet) - this.cruiseQuietFraction);
   }
 }
 

@@ -30,7 +30,7 @@ export function propagateTilt(covariance: ErrorCovariance, attitude: Attitude, d
 }
 
 /** Lets the next measurements move the tilt by about `leakMps2`, and the bias that may have built it up. */
-export function doubtTilt(covariance: ErrorCovariance, leakMps2: number): void {
+export function inflateTiltVariance(covariance: ErrorCovariance, leakMps2: number): void {
   const deviationMps2 = Math.min(INITIAL_LEAK_MPS2, Math.abs(leakMps2));
   covariance.addVariance(LEAK, deviationMps2 ** 2);
   covariance.addVariance(DRIFT, ((INITIAL_DRIFT_MPS3 * deviationMps2) / INITIAL_LEAK_MPS2) ** 2);
@@ -47,6 +47,6 @@ export function getStepVariance(
   predictionVariance: number,
 ): number {
   const priorVariance = prior.deviationMps2 ** 2;
-  const surprise = residualMps2 ** 2 / (2 * (priorVariance + predictionVariance));
-  return priorVariance * Math.max(1, prior.correlationS / durationS) * (1 + surprise ** 2);
+  const normalizedResidual = residualMps2 ** 2 / (2 * (priorVariance + predictionVariance));
+  return priorVariance * Math.max(1, prior.correlationS / durationS) * (1 + normalizedResidual ** 2);
 }

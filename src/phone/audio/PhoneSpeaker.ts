@@ -2,7 +2,7 @@ import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 import type { Language, Speaker, Tone } from '../../devices/Speaker';
 import type { ErrorLog } from '../ErrorLog';
-import { awaitWithTimeout } from '../timers';
+import { waitWithTimeout } from '../timers';
 import { Playback } from './Playback';
 import { SpeechPlayer } from './SpeechPlayer';
 import { TonePlayer } from './TonePlayer';
@@ -54,7 +54,7 @@ export class PhoneSpeaker implements Speaker {
       .then(() => start(playback))
       .catch((error) => playback.fail(error));
     try {
-      await awaitWithTimeout(playback.result, timeoutMs, 'the end of a sound');
+      await waitWithTimeout(playback.result, timeoutMs, 'the end of a sound');
     } catch (error) {
       playback.finish();
       this.errorLog.add('Sound', error);

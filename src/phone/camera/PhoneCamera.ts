@@ -7,7 +7,7 @@ import type { Unsubscribe } from '../../devices/Subscription';
 import type { ErrorLog } from '../ErrorLog';
 import { convertSensorTimestamp } from '../phoneClock';
 import type { PhoneFileStore } from '../storage/PhoneFileStore';
-import { awaitWithTimeout } from '../timers';
+import { waitWithTimeout } from '../timers';
 import { CleanupStack } from './CleanupStack';
 import { FrameStream } from './FrameStream';
 import { getCameraGeometry } from './getCameraGeometry';
@@ -50,7 +50,7 @@ export class PhoneCamera implements Camera {
     const closed = new Promise<void>((resolve) => cleanups.push(resolve));
     this.allClosed = previousClosed.then(() => closed);
     try {
-      await awaitWithTimeout(previousClosed, PREVIOUS_SESSION_TIMEOUT_MS, 'the previous session to close');
+      await waitWithTimeout(previousClosed, PREVIOUS_SESSION_TIMEOUT_MS, 'the previous session to close');
       return await this.startSession(listener, cleanups);
     } catch (error) {
       this.errorLog.add('Opening the camera', error);
@@ -76,7 +76,7 @@ export class PhoneCamera implements Camera {
       interruption.then((error) => Promise.reject(error)),
       frames.readFrameSize(),
     ]);
-    const frameSize = await awaitWithTimeout(firstFrame, FIRST_FRAME_TIMEOUT_MS, 'the first frame');
+    const frameSize = await waitWithTimeout(firstFrame, FIRST_FRAME_TIMEOUT_MS, 'the first frame');
     const geometry = getCameraGeometry(controller.device.id, frameSize);
     this.previewStore.setState({ geometry });
     lockFocusOnRoad(controller).catch((error) => this.errorLog.add('Focus', error));

@@ -4,7 +4,7 @@ import type { ErrorLog } from '../ErrorLog';
 import { phoneClock } from '../phoneClock';
 import { convertUriToPath } from '../storage/convertUriToPath';
 import type { PhoneFileStore } from '../storage/PhoneFileStore';
-import { awaitWithTimeout } from '../timers';
+import { waitWithTimeout } from '../timers';
 
 /** A file is final well within this time; a recorder that hangs must not keep the camera open. */
 const FINISH_TIMEOUT_MS = 3_000;
@@ -56,7 +56,7 @@ export class PhoneVideoRecorder implements VideoRecorder {
       active.recording.stop();
       return active.finished;
     });
-    if (finished) await awaitWithTimeout(finished, FINISH_TIMEOUT_MS, 'the recording to finish');
+    if (finished) await waitWithTimeout(finished, FINISH_TIMEOUT_MS, 'the recording to finish');
   }
 
   private async start(filePath: string): Promise<ActiveRecording> {

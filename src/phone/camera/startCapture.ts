@@ -8,7 +8,7 @@ import {
   type CameraPreviewOutput,
   type CameraVideoOutput,
 } from 'react-native-vision-camera';
-import { awaitWithTimeout } from '../timers';
+import { waitWithTimeout } from '../timers';
 import type { CleanupStack } from './CleanupStack';
 import type { FrameStream } from './FrameStream';
 import { isSideways } from './isSideways';
@@ -64,7 +64,7 @@ export async function startCapture(
 ): Promise<{ controller: CameraController; videoOutput: CameraVideoOutput }> {
   const { frames, cleanups, onPreviewCreated, onInterrupted } = options;
   if (VisionCamera.cameraPermissionStatus !== 'authorized') throw new Error('The camera is not permitted');
-  await awaitWithTimeout(waitWhileInactive(), ORIENTATION_TIMEOUT_MS, 'the app to become active');
+  await waitWithTimeout(waitWhileInactive(), ORIENTATION_TIMEOUT_MS, 'the app to become active');
 
   const previewOutput = VisionCamera.createPreviewOutput();
   onPreviewCreated(previewOutput);
@@ -76,7 +76,7 @@ export async function startCapture(
     enablePersistentRecorder: false,
   });
   const oriented = followScreenOrientation(videoOutput, options);
-  await awaitWithTimeout(oriented, ORIENTATION_TIMEOUT_MS, 'the screen orientation');
+  await waitWithTimeout(oriented, ORIENTATION_TIMEOUT_MS, 'the screen orientation');
 
   const session = await VisionCamera.createCameraSession(false);
   cleanups.push(() => session.dispose());

@@ -6,7 +6,7 @@ import { getScaledSizes, type ScaledSize } from '../../analysis/vision/getScaled
 import type { CameraGeometry } from '../../devices/Camera';
 import type { DetectionRequest } from '../../devices/Detection';
 import type { ErrorLog } from '../ErrorLog';
-import { awaitWithTimeout } from '../timers';
+import { waitWithTimeout } from '../timers';
 import type { CleanupStack } from './CleanupStack';
 import { createFrameAnalyser, type AnalysisRequest, type AnalysisResult } from './createFrameAnalyser';
 import type { FrameStream } from './FrameStream';
@@ -75,7 +75,7 @@ export async function startDetector(options: DetectorOptions): Promise<SetAnalys
   });
   const [trialSize] = sizes as [ScaledSize];
   setRequest({ crop: { ...trialSize, leftPx: 0, topPx: 0 }, intervalMs: TRIAL_INTERVAL_MS }, false);
-  await awaitWithTimeout(trial, TRIAL_TIMEOUT_MS, 'the first inference');
+  await waitWithTimeout(trial, TRIAL_TIMEOUT_MS, 'the first inference');
   isTrialOver = true;
   return setRequest;
 }

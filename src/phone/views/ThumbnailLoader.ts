@@ -1,6 +1,6 @@
 import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
 import type { ErrorLog } from '../ErrorLog';
-import { awaitWithTimeout } from '../timers';
+import { waitWithTimeout } from '../timers';
 
 /** The largest thumbnail on screen, at three pixels to the point. */
 const MAX_SIZE_PX = 480;
@@ -21,7 +21,7 @@ async function generateThumbnail(uri: string, positionMs: number): Promise<Video
   const player = createVideoPlayer(uri);
   try {
     player.audioMixingMode = 'mixWithOthers';
-    await awaitWithTimeout(waitUntilReady(player), LOAD_TIMEOUT_MS, `${uri} to load`);
+    await waitWithTimeout(waitUntilReady(player), LOAD_TIMEOUT_MS, `${uri} to load`);
     const size = { maxWidth: MAX_SIZE_PX, maxHeight: MAX_SIZE_PX };
     const [thumbnail] = await player.generateThumbnailsAsync([positionMs / 1000], size);
     return thumbnail ?? null;

@@ -37,8 +37,8 @@ export function createFaultPlan(seed: number): FaultPlan {
   const random = createRandom(seed);
   const drawInteger = (count: number): number => Math.floor(random.drawUniform() * count);
   const draw = <Item>(items: readonly Item[]): Item => items[drawInteger(items.length)]!;
-  const drawTimeMs = (minimumS: number, maximumS: number): number =>
-    minimumS * 1000 + 100 * drawInteger((maximumS - minimumS) * 10);
+  const drawTimeMs = (minS: number, maxS: number): number =>
+    minS * 1000 + 100 * drawInteger((maxS - minS) * 10);
 
   const triggers: PlannedTrigger[] = [];
   for (let count = draw([1, 1, 1, 2, 2, 3]); count > 0; count--) {

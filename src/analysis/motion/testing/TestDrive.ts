@@ -64,7 +64,7 @@ export class TestDrive {
     return ((this.state.speedMps ?? NaN) - this.vehicle.speedMps) * KMH_PER_MPS;
   }
 
-  get distanceErrorShare(): number {
+  get distanceErrorFraction(): number {
     return this.estimator.distanceM / this.vehicle.distanceM - 1;
   }
 

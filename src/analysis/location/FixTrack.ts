@@ -28,7 +28,7 @@ export interface TrackUpdate {
 }
 
 /** Decides which fixes belong together, so that neither a jump nor a stale first fix enters the route. */
-export class Track {
+export class FixTrack {
   isConfirmed = false;
 
   private filter: PositionFilter | null = null;
