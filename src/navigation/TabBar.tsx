@@ -11,22 +11,33 @@ import { SPACING } from '../theme/metrics';
 import type { TabName } from './Route';
 import { TAB_DEFINITIONS } from './tabDefinitions';
 
+export const RAIL_WIDTH_DP = 84;
+
 interface TabBarProps {
+  /** Runs down the left edge, over the scene, which leaves a landscape screen its full height. */
+  isRail: boolean;
   selectedTab: TabName;
   onSelect(tab: TabName): void;
 }
 
-export function TabBar({ selectedTab, onSelect }: TabBarProps): ReactElement {
+export function TabBar({ isRail, selectedTab, onSelect }: TabBarProps): ReactElement {
   const styles = useStyles();
   const messages = useMessages(commonMessages);
   const insets = useSafeAreaInsets();
-  const safeArea = {
-    paddingBottom: insets.bottom,
-    paddingLeft: insets.left + SPACING.sm,
-    paddingRight: insets.right + SPACING.sm,
-  };
+  const safeArea = isRail
+    ? {
+        width: insets.left + RAIL_WIDTH_DP,
+        paddingTop: insets.top + SPACING.sm,
+        paddingBottom: insets.bottom + SPACING.sm,
+        paddingLeft: insets.left,
+      }
+    : {
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left + SPACING.sm,
+        paddingRight: insets.right + SPACING.sm,
+      };
   return (
-    <View role="tablist" style={[styles.bar, safeArea]}>
+    <View role="tablist" style={[isRail ? styles.rail : styles.bar, safeArea]}>
       {TAB_DEFINITIONS.map(({ key, glyph }) => {
         const isSelected = key === selectedTab;
         const color = isSelected ? 'accent' : 'textSecondary';
@@ -54,6 +65,15 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     borderTopWidth: 1,
     borderTopColor: colors.separator,
+    backgroundColor: colors.surface,
+  },
+  rail: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    borderRightWidth: 1,
+    borderRightColor: colors.separator,
     backgroundColor: colors.surface,
   },
   tab: { flex: 1, minHeight: 52, alignItems: 'center', justifyContent: 'center', gap: 3, paddingTop: 3 },

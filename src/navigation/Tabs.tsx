@@ -5,7 +5,7 @@ import { TabView } from 'react-native-tab-view';
 import { useStore } from 'zustand';
 import { useServices } from '../app/ServicesContext';
 import { ScreenActiveContext, useIsScreenActive } from './ScreenContext';
-import { TabBar } from './TabBar';
+import { RAIL_WIDTH_DP, TabBar } from './TabBar';
 import { TAB_DEFINITIONS, type TabDefinition } from './tabDefinitions';
 import { useAndroidBack } from './useAndroidBack';
 import { WindowInsetsContext } from './WindowInsetsContext';
@@ -18,9 +18,16 @@ export function Tabs(): ReactElement {
   const { navigation } = useServices();
   const tab = useStore(navigation, (state) => state.tab);
   const isActive = useIsScreenActive();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const windowInsets = useSafeAreaInsets();
-  const sceneInsets = useMemo(() => ({ ...windowInsets, bottom: 0 }), [windowInsets]);
+  const sceneInsets = useMemo(
+    () =>
+      isLandscape
+        ? { ...windowInsets, left: windowInsets.left + RAIL_WIDTH_DP }
+        : { ...windowInsets, bottom: 0 },
+    [isLandscape, windowInsets],
+  );
 
   const showHome = useCallback(() => navigation.selectTab('home'), [navigation]);
   useAndroidBack(isActive && tab !== 'home' ? showHome : null);
@@ -38,7 +45,7 @@ export function Tabs(): ReactElement {
         routes: TAB_DEFINITIONS,
       }}
       onIndexChange={(index) => navigation.setState({ tab: TAB_DEFINITIONS[index]?.key ?? tab })}
-      renderTabBar={() => <TabBar selectedTab={tab} onSelect={navigation.selectTab} />}
+      renderTabBar={() => <TabBar isRail={isLandscape} selectedTab={tab} onSelect={navigation.selectTab} />}
       renderScene={({ route }) => (
         <WindowInsetsContext value={windowInsets}>
           <SafeAreaInsetsContext value={sceneInsets}>

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { type EdgeInsets, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** Set inside the tabs, whose safe-area insets exclude the bottom edge that the tab bar covers. */
+/** Set inside the tabs, whose safe-area insets allow for the tab bar. */
 export const WindowInsetsContext = createContext<EdgeInsets | null>(null);
 
 /** The insets of the whole window, for views that are drawn over the tab bar. */

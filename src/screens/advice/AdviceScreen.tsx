@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { AccessibilityInfo, FlatList, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
@@ -21,6 +22,7 @@ const renderRow = ({ item }: { item: AdviceArticle }): ReactElement => <ArticleR
 export function AdviceScreen(): ReactElement {
   const messages = useMessages(adviceMessages);
   const { tabs } = useMessages(commonMessages);
+  const insets = useSafeAreaInsets();
   const index = useAdviceIndex();
   const [typedQuery, setTypedQuery] = useState('');
   const [category, setCategory] = useState<AdviceCategory | null>(null);
@@ -74,12 +76,12 @@ export function AdviceScreen(): ReactElement {
         ListEmptyComponent={articles.length === 0 ? renderEmptyState() : null}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + insets.bottom }]}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SPACING.screenMargin, paddingBottom: SPACING.lg },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.screenMargin },
 });

@@ -3,7 +3,7 @@ import SquareParking from 'lucide-react-native/icons/square-parking';
 import Store from 'lucide-react-native/icons/store';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { Fragment, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -40,6 +40,9 @@ export function FacilitySheet({ facility, distanceM, onClose }: FacilitySheetPro
   const { notNow } = useMessages(commonMessages);
   const name = useLanguage() === 'en' ? (facility.englishName ?? facility.name) : facility.name;
   const roundedDistanceM = Math.max(1, Math.round(distanceM / DISTANCE_STEP_M)) * DISTANCE_STEP_M;
+  const { width, height } = useWindowDimensions();
+  // A landscape window is too short for a button under three articles.
+  const isLandscape = width > height;
   return (
     <BottomSheet onClose={onClose}>
       <View style={styles.heading}>
@@ -54,6 +57,7 @@ export function FacilitySheet({ facility, distanceM, onClose }: FacilitySheetPro
             {messages.facilityTypes[facility.type]} · {messages.facilityDistance(roundedDistanceM)}
           </Text>
         </View>
+        {isLandscape && <Button variant="secondary" size="compact" label={notNow} onPress={onClose} />}
       </View>
       {getArticlesForFacility(facility.type).map((article, index) => (
         <Fragment key={article.id}>
@@ -61,7 +65,7 @@ export function FacilitySheet({ facility, distanceM, onClose }: FacilitySheetPro
           <ArticleRow article={article} isCompact />
         </Fragment>
       ))}
-      <Button variant="secondary" label={notNow} onPress={onClose} style={styles.button} />
+      {!isLandscape && <Button variant="secondary" label={notNow} onPress={onClose} style={styles.button} />}
     </BottomSheet>
   );
 }

@@ -2,6 +2,7 @@ import RouteIcon from 'lucide-react-native/icons/route';
 import Video from 'lucide-react-native/icons/video';
 import { type ReactElement, useCallback, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../app/ServicesContext';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
@@ -21,6 +22,7 @@ import { MonthHeading } from './MonthHeading';
 export function HistoryScreen(): ReactElement {
   const common = useMessages(commonMessages);
   const messages = useMessages(historyMessages);
+  const insets = useSafeAreaInsets();
   const [hasClips, setHasClips] = useState(false);
   const [pageCount, setPageCount] = useState(1);
   const [openTripId, setOpenTripId] = useState<string | null>(null);
@@ -75,7 +77,7 @@ export function HistoryScreen(): ReactElement {
           windowSize={7}
           onEndReached={() => pager.hasMore && setPageCount(pageCount + 1)}
           onScrollBeginDrag={() => setOpenTripId(null)}
-          contentContainerStyle={styles.list}
+          contentContainerStyle={{ paddingBottom: SPACING.xxl + insets.bottom }}
         />
       )}
       {deletion && (
@@ -122,5 +124,4 @@ function EmptyHistory({
 const styles = StyleSheet.create({
   title: { paddingHorizontal: SPACING.screenMargin },
   emptyState: { flexGrow: 1, paddingHorizontal: SPACING.screenMargin },
-  list: { paddingBottom: SPACING.xxl },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import type { PermissionName } from '../../devices/Permissions';
 import type { Colors } from '../../theme/colors';
@@ -11,7 +11,7 @@ function RouteDrawing({ colors }: { colors: Colors }): ReactElement {
   const streets =
     'M-150 214H500M-150 126H500M-150 40H500M-20-100V360M70-100V360M168-100V360M266-100V360M364-100V360';
   return (
-    <G rotation={-12} origin="175, 130">
+    <G transform="rotate(-12 175 130)">
       <Path d={streets} stroke={colors.accent} strokeOpacity={0.12} strokeWidth={16} />
       <Path d="M70 186V142Q70 126 86 126H250Q266 126 266 110V92" stroke={colors.accent} strokeWidth={7} />
       <Circle cx={70} cy={186} r={9} fill={colors.surface} stroke={colors.accent} strokeWidth={5} />
@@ -86,12 +86,18 @@ function ForceTraceDrawing({ colors }: { colors: Colors }): ReactElement {
 const DRAWINGS = { location: RouteDrawing, camera: LeadVehicleDrawing, motion: ForceTraceDrawing };
 
 /** The drawings extend beyond the view box, so that they fill a panel of any shape. */
-export function PermissionIllustration({ name }: { name: PermissionName }): ReactElement {
+export function PermissionIllustration({
+  name,
+  style,
+}: {
+  name: PermissionName;
+  style: ViewStyle;
+}): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const Drawing = DRAWINGS[name];
   return (
-    <View aria-hidden style={styles.panel}>
+    <View aria-hidden style={[styles.panel, style]}>
       <Svg width="100%" height="100%" viewBox="0 0 350 260" style={styles.drawing}>
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           <Drawing colors={colors} />
@@ -103,9 +109,6 @@ export function PermissionIllustration({ name }: { name: PermissionName }): Reac
 
 const useStyles = createStyles((colors) => ({
   panel: {
-    flexGrow: 1,
-    minHeight: 180,
-    maxHeight: 380,
     borderRadius: RADIUS.large,
     backgroundColor: colors.accentSoft,
     overflow: 'hidden',

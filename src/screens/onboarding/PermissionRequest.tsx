@@ -52,20 +52,22 @@ export function PermissionRequest({ name, status, onRequest, onSkip }: Permissio
           <View key={stepName} style={[styles.bar, index <= stepIndex && styles.reachedBar]} />
         ))}
       </View>
-      {isPortrait && <PermissionIllustration name={name} />}
-      <View style={[styles.texts, isPortrait && styles.textsUnderPicture]}>
-        <Text variant="caption" weight="600" color="accent">
-          {stepLabel}
-        </Text>
-        <Text variant="title1" role="heading">
-          {title}
-        </Text>
-        <Text style={styles.reason}>{reason}</Text>
-        <View style={styles.note}>
-          <Icon icon={Info} color="textSecondary" size={20} />
-          <Text variant="callout" color="textSecondary" style={styles.noteText}>
-            {note}
+      <View style={[styles.body, !isPortrait && styles.sideBySide]}>
+        <PermissionIllustration name={name} style={isPortrait ? styles.picture : styles.sidePicture} />
+        <View style={[styles.texts, isPortrait ? styles.textsUnderPicture : styles.textsBesidePicture]}>
+          <Text variant="caption" weight="600" color="accent">
+            {stepLabel}
           </Text>
+          <Text variant="title1" role="heading">
+            {title}
+          </Text>
+          <Text style={styles.reason}>{reason}</Text>
+          <View style={styles.note}>
+            <Icon icon={Info} color="textSecondary" size={20} />
+            <Text variant="callout" color="textSecondary" style={styles.noteText}>
+              {note}
+            </Text>
+          </View>
         </View>
       </View>
     </Screen>
@@ -76,9 +78,14 @@ const useStyles = createStyles((colors) => ({
   progress: { flexDirection: 'row', gap: 6, paddingVertical: SPACING.xl },
   bar: { flex: 1, height: 4, borderRadius: RADIUS.round, backgroundColor: colors.fill },
   reachedBar: { backgroundColor: colors.accent },
+  body: { flexGrow: 1 },
+  sideBySide: { flexDirection: 'row', gap: SPACING.xxl },
+  picture: { flexGrow: 1, minHeight: 180, maxHeight: 380 },
+  sidePicture: { width: '38%' },
   texts: { gap: SPACING.xs },
   // The height of the longest step, so that the picture keeps its size from step to step.
   textsUnderPicture: { minHeight: 220, marginTop: SPACING.xxl },
+  textsBesidePicture: { flex: 1, justifyContent: 'center' },
   reason: { marginTop: SPACING.xs, lineHeight: 24 },
   note: { flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.md },
   noteText: { flex: 1 },
