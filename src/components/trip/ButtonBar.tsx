@@ -1,8 +1,11 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../../theme/metrics';
+import { SIZE, SPACING } from '../../theme/metrics';
 import { Button } from '../Button';
+
+/** Without the safe area under it. */
+export const BUTTON_BAR_HEIGHT_DP = SPACING.md + SIZE.button;
 
 /** Equally wide buttons along the bottom of a screen, clear of the home bar. */
 export function ButtonBar({ buttons }: { buttons: ComponentProps<typeof Button>[] }): ReactElement {
@@ -23,5 +26,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.screenMargin,
     paddingTop: SPACING.md,
   },
-  button: { flex: 1, paddingHorizontal: SPACING.sm },
+  button: { flex: 1, paddingHorizontal: SPACING.xs },
 });

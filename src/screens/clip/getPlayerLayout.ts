@@ -1,10 +1,10 @@
+import { BUTTON_BAR_HEIGHT_DP } from '../../components/trip/ButtonBar';
 import { clamp, type Insets, type Size } from '../../components/trip/geometry';
 import { SIZE, SPACING } from '../../theme/metrics';
 
 const VIDEO_HEIGHT_PER_WIDTH = 9 / 16;
 /** The header, the readouts, the scrubber without its plot, and the gaps between them. */
 const CONTROLS_HEIGHT_DP = 206;
-const FOOTER_HEIGHT_DP = SPACING.md + SIZE.button;
 const MIN_MAP_HEIGHT_DP = 104;
 const MAX_MAP_HEIGHT_DP = 280;
 const LANDSCAPE_PANEL_WIDTH_DP = 344;
@@ -32,7 +32,7 @@ export function getPlayerLayout({ width, height }: Size, insets: Insets): Player
   const plotHeightDp = isVideoInset ? 28 : 56;
   const safeHeightDp = height - insets.top - Math.max(insets.bottom, SPACING.lg);
   const usedHeightDp =
-    CONTROLS_HEIGHT_DP + plotHeightDp + (isLandscape ? 0 : videoHeightDp + FOOTER_HEIGHT_DP);
+    CONTROLS_HEIGHT_DP + plotHeightDp + (isLandscape ? 0 : videoHeightDp + BUTTON_BAR_HEIGHT_DP);
   const mapHeightDp = clamp(safeHeightDp - usedHeightDp, MIN_MAP_HEIGHT_DP, MAX_MAP_HEIGHT_DP);
   return { isLandscape, isVideoInset, videoHeightDp, contentWidthDp, plotHeightDp, mapHeightDp };
 }

@@ -10,22 +10,24 @@ interface MapSheetProps {
   map: ReactNode;
   /** Lies over the top of the map. */
   header?: ReactNode;
+  /** Under the sheet's content; over the map in landscape, where the sheet needs its whole height. */
+  footer?: ReactNode;
   /** The sheet's content, which scrolls by itself. */
   children: ReactNode;
 }
 
 /** The map stays in view while the sheet scrolls, so that a selected row always shows its pin. */
-export function MapSheet({ layout, map, header, children }: MapSheetProps): ReactElement {
+export function MapSheet({ layout, map, header, footer, children }: MapSheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isLandscape, mapSize, mapInsets } = layout;
+  const overlaySides = { left: mapInsets.left, right: mapInsets.right };
   return (
     <View style={[styles.screen, isLandscape && styles.landscapeScreen]}>
       <View style={[styles.map, mapSize]}>
         {map}
-        <View style={[styles.header, { top: insets.top, left: mapInsets.left, right: mapInsets.right }]}>
-          {header}
-        </View>
+        <View style={[styles.overlay, overlaySides, { top: insets.top }]}>{header}</View>
+        {isLandscape && <View style={[styles.overlay, overlaySides, { bottom: 0 }]}>{footer}</View>}
       </View>
       <View
         style={[
@@ -35,7 +37,10 @@ export function MapSheet({ layout, map, header, children }: MapSheetProps): Reac
             : styles.bottomSheet,
         ]}
       >
-        <View style={styles.column}>{children}</View>
+        <View style={styles.column}>
+          {children}
+          {!isLandscape && footer}
+        </View>
       </View>
     </View>
   );
@@ -45,7 +50,7 @@ const useStyles = createStyles((colors) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapLand },
   landscapeScreen: { flexDirection: 'row' },
   map: { overflow: 'hidden' },
-  header: { position: 'absolute', pointerEvents: 'box-none' },
+  overlay: { position: 'absolute', pointerEvents: 'box-none' },
   sheet: {
     flex: 1,
     overflow: 'hidden',

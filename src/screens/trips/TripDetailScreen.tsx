@@ -31,7 +31,7 @@ export function TripDetailScreen({ tripId }: { tripId: string }): ReactElement {
   const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const layout = useMapSheetLayout(HEADER_HEIGHT_DP);
+  const layout = useMapSheetLayout({ headerHeightDp: HEADER_HEIGHT_DP });
   const rowHeightDp = useMarkRowLayout().heightDp;
   const { selectedId, onMarkPress } = useMarkSelection();
   const list = useRef<FlatList<TripMark>>(null);

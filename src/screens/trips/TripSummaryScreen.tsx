@@ -5,7 +5,7 @@ import { useServices } from '../../app/ServicesContext';
 import { EmptyState } from '../../components/EmptyState';
 import { Separator } from '../../components/Separator';
 import { Text } from '../../components/Text';
-import { ButtonBar } from '../../components/trip/ButtonBar';
+import { BUTTON_BAR_HEIGHT_DP, ButtonBar } from '../../components/trip/ButtonBar';
 import { RecordNotFound } from '../../components/trip/RecordNotFound';
 import { formatRelativeDay } from '../../i18n/dateFormatters';
 import { commonMessages } from '../../i18n/messages/commonMessages';
@@ -32,7 +32,7 @@ export function TripSummaryScreen({ tripId }: { tripId: string }): ReactElement 
   const messages = useMessages(tripMessages);
   const common = useMessages(commonMessages);
   const { joinDayAndTime } = useMessages(historyMessages);
-  const layout = useMapSheetLayout(0);
+  const layout = useMapSheetLayout({ footerHeightDp: BUTTON_BAR_HEIGHT_DP });
   const selection = useMarkSelection();
   const trip = useTrip(tripId);
   if (!trip) return <RecordNotFound title={messages.notFoundTitle} message={messages.notFoundMessage} />;
@@ -41,9 +41,21 @@ export function TripSummaryScreen({ tripId }: { tripId: string }): ReactElement 
   const clipList = <SummaryClips marks={marks} onMarkPress={selection.onMarkPress} />;
   // After a crash, the clip matters more than the score.
   const areClipsFirst = !diagnosis || clips.some(({ cause }) => cause === 'impact');
+  const buttons = (
+    <ButtonBar
+      buttons={[
+        {
+          label: messages.viewDetails,
+          variant: layout.isLandscape ? 'raised' : 'secondary',
+          onPress: () => navigation.push({ name: 'tripDetail', tripId }),
+        },
+        { label: common.done, onPress: navigation.popToTabs },
+      ]}
+    />
+  );
   return (
-    <MapSheet layout={layout} map={<TripMap trip={trip} layout={layout} {...selection} />}>
-      <ScrollView contentContainerStyle={styles.content}>
+    <MapSheet layout={layout} footer={buttons} map={<TripMap trip={trip} layout={layout} {...selection} />}>
+      <ScrollView contentContainerStyle={[styles.content, layout.isLandscape && styles.landscapeContent]}>
         <View style={styles.heading}>
           <Text variant="title2" role="heading">
             {messages.summaryTitle}
@@ -61,6 +73,7 @@ export function TripSummaryScreen({ tripId }: { tripId: string }): ReactElement 
         <TripNotices trip={trip} />
         <Separator />
         {areClipsFirst && clipList}
+        {areClipsFirst && clips.length > 0 && <Separator />}
         {diagnosis ? (
           <DiagnosisView trip={trip} diagnosis={diagnosis} />
         ) : (
@@ -68,29 +81,20 @@ export function TripSummaryScreen({ tripId }: { tripId: string }): ReactElement 
         )}
         {!areClipsFirst && clipList}
       </ScrollView>
-      <Separator />
-      <ButtonBar
-        buttons={[
-          {
-            label: messages.viewDetails,
-            variant: 'secondary',
-            onPress: () => navigation.push({ name: 'tripDetail', tripId }),
-          },
-          { label: common.done, onPress: navigation.popToTabs },
-        ]}
-      />
+      {!layout.isLandscape && <Separator />}
     </MapSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.screenMargin, paddingBottom: SPACING.lg },
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.screenMargin, paddingBottom: SPACING.lg },
+  // The home bar lies over the end of the content.
+  landscapeContent: { paddingTop: SPACING.md, paddingBottom: SPACING.xxxl },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
-    marginBottom: -SPACING.xs,
   },
 });

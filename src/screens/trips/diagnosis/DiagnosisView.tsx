@@ -48,14 +48,12 @@ export function DiagnosisView({
           ))}
         </View>
       </View>
-      <View style={styles.explanation}>
-        <Text variant="callout" weight="600">
-          {cost}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {messages.disclaimer}
-        </Text>
-      </View>
+      <Text variant="caption" color="textSecondary">
+        {messages.disclaimer}
+      </Text>
+      <Text variant="callout" weight="600">
+        {cost}
+      </Text>
       {coverageNote && <Note icon={EyeOff} tone="caution" message={coverageNote} />}
       <Note icon={Lightbulb} tone="accent" title={messages.tipTitle} message={tip} />
     </View>
@@ -63,7 +61,7 @@ export function DiagnosisView({
 }
 
 const styles = StyleSheet.create({
-  diagnosis: { gap: SPACING.lg },
+  diagnosis: { gap: SPACING.md },
   scores: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -73,5 +71,4 @@ const styles = StyleSheet.create({
     rowGap: SPACING.sm,
   },
   bars: { flexGrow: 1, flexShrink: 1, gap: 7 },
-  explanation: { gap: 2 },
 });
