@@ -1,4 +1,5 @@
 import type { FileReader, FileStore } from '../../src/devices/FileStore';
+import { concatenateBytes } from '../../src/recorder/mp4/mp4Boxes';
 
 const DEFAULT_FREE_BYTES = 32e9;
 
@@ -95,12 +96,7 @@ export class MemoryFileStore implements FileStore {
   readFile(filePath: string): Uint8Array {
     const file = this.getFile(filePath);
     if (file.chunks.length === 1 && file.chunks[0]) return file.chunks[0];
-    const bytes = new Uint8Array(file.sizeBytes);
-    let offsetBytes = 0;
-    for (const chunk of file.chunks) {
-      bytes.set(chunk, offsetBytes);
-      offsetBytes += chunk.length;
-    }
+    const bytes = concatenateBytes(file.chunks);
     file.chunks = [bytes];
     return bytes;
   }

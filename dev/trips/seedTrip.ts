@@ -1,3 +1,4 @@
+import { clamp } from '../../src/analysis/statistics';
 import { GRAVITY_MPS2, KMH_PER_MPS } from '../../src/analysis/units';
 import type { Coordinates } from '../../src/devices/LocationProvider';
 import { saveEndedTrip } from '../../src/drive/saveEndedTrip';
@@ -134,8 +135,7 @@ export function seedTrip(storage: Storage, files: MemoryFileStore, options: Trip
 /** The route's acceleration with road vibration, and a shock of `shockG` at the trigger. */
 function createTrace(points: SimulatedPoint[], triggerIndex: number, shockG: number): TraceSample[] {
   const random = createRandom(triggerIndex);
-  const getSpeedKmh = (index: number): number =>
-    points[Math.min(points.length - 1, Math.max(0, index))]?.speedKmh ?? 0;
+  const getSpeedKmh = (index: number): number => points[clamp(index, 0, points.length - 1)]?.speedKmh ?? 0;
   const samples: TraceSample[] = [];
   let smoothedG = 0;
   for (let offsetMs = -CLIP_HALF_MS; offsetMs <= CLIP_HALF_MS; offsetMs += TRACE_INTERVAL_MS) {

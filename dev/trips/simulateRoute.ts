@@ -1,4 +1,5 @@
 import { addOffset } from '../../src/analysis/location/geodesy';
+import { clamp } from '../../src/analysis/statistics';
 import { KMH_PER_MPS, RADIANS_PER_DEGREE } from '../../src/analysis/units';
 import type { Coordinates } from '../../src/devices/LocationProvider';
 import type { RoutePoint } from '../../src/storage/recordSchemas';
@@ -54,7 +55,7 @@ export function simulateRoute({
 
   addPoint();
   while (travelledM < distanceM) {
-    const legM = Math.min(25_000, Math.max(150, distanceM * random.drawUniform(0.05, 0.19)));
+    const legM = clamp(distanceM * random.drawUniform(0.05, 0.19), 150, 25_000);
     const legEndM = Math.min(distanceM, travelledM + legM);
     const cruiseMps = (legM > 4000 ? random.drawUniform(72, 98) : random.drawUniform(32, 54)) / KMH_PER_MPS;
     const bendDegPerM = random.drawUniform() < 0.45 ? random.drawUniform(-55, 55) / legM : 0;

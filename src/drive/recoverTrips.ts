@@ -2,6 +2,7 @@ import type { DriveDevices } from '../devices/Devices';
 import { recoverClips } from '../recorder/recoverClips';
 import type { Storage } from '../storage/openStorage';
 import type { Clip } from '../storage/recordSchemas';
+import { formatIso } from '../storage/Timeline';
 import type { ImpactReference } from './DriveListener';
 import { saveEndedTrip } from './saveEndedTrip';
 
@@ -34,7 +35,7 @@ export async function recoverTrips(
   for (const tripId of tripIds) {
     const record = storage.trips.getRecord(tripId);
     if (!record) continue;
-    const endedAt = new Date(Date.parse(record.startedAt) + record.durationS * 1000).toISOString();
+    const endedAt = formatIso(Date.parse(record.startedAt) + record.durationS * 1000);
     saveEndedTrip(storage, { ...record, state: 'interrupted', endedAt });
   }
   return { tripIds, clips, impact: impacts.at(-1) ?? null };

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import * as v from 'valibot';
-import { createGeometry } from '../../dev/simulation/createGeometry';
+import { createGeometry } from '../../src/analysis/createGeometry';
 import type { DetectionFrame } from '../../src/devices/Detection';
 import type { LocationFix } from '../../src/devices/LocationProvider';
 import type { MotionSample } from '../../src/devices/MotionSensor';

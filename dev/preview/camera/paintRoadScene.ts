@@ -1,3 +1,4 @@
+import { clamp } from '../../../src/analysis/statistics';
 import type { CameraGeometry } from '../../../src/devices/Camera';
 import { paintCar } from './paintCar';
 import type { Canvas2d } from './Picture';
@@ -31,7 +32,7 @@ export function paintRoadScene(context: Canvas2d, geometry: CameraGeometry, scen
   const firstSlot = Math.floor(scene.travelledM / SLOT_M);
   for (let slot = firstSlot + VISIBLE_RANGE_M / SLOT_M; slot >= firstSlot; slot--) {
     const aheadM = slot * SLOT_M - scene.travelledM;
-    context.globalAlpha = Math.min(1, Math.max(0, (VISIBLE_RANGE_M - aheadM) / 80));
+    context.globalAlpha = clamp((VISIBLE_RANGE_M - aheadM) / 80, 0, 1);
     paintSlot(painter, slot, aheadM);
   }
   context.globalAlpha = 1;

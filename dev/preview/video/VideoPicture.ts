@@ -1,8 +1,8 @@
+import { createGeometry } from '../../../src/analysis/createGeometry';
 import { isFrameDue } from '../../../src/analysis/vision/detector/isFrameDue';
 import type { CameraGeometry } from '../../../src/devices/Camera';
 import type { DetectionFrame } from '../../../src/devices/Detection';
 import type { FakeDevices } from '../../fakes/createFakeDevices';
-import { createGeometry } from '../../simulation/createGeometry';
 import type { Canvas2d, Picture } from '../camera/Picture';
 import type { DetectorRequest, DetectorResponse } from './detectorWorker';
 

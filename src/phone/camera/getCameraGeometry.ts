@@ -1,6 +1,6 @@
 import type { Size } from 'react-native-vision-camera';
 import { deviceStatus } from '../../../modules/device-status/deviceStatus';
-import { RADIANS_PER_DEGREE } from '../../analysis/units';
+import { createGeometry } from '../../analysis/createGeometry';
 import type { CameraGeometry } from '../../devices/Camera';
 
 /** A phone's main camera is equivalent to a lens of about 26 mm. */
@@ -16,12 +16,5 @@ function getFieldOfViewDeg(cameraId: string): number {
 }
 
 export function getCameraGeometry(cameraId: string, { width, height }: Size): CameraGeometry {
-  const halfAngleRad = (getFieldOfViewDeg(cameraId) * RADIANS_PER_DEGREE) / 2;
-  return {
-    widthPx: width,
-    heightPx: height,
-    focalLengthPx: Math.max(width, height) / 2 / Math.tan(halfAngleRad),
-    principalPointXPx: width / 2,
-    principalPointYPx: height / 2,
-  };
+  return createGeometry(width, height, getFieldOfViewDeg(cameraId));
 }

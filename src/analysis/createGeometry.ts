@@ -1,5 +1,5 @@
-import { RADIANS_PER_DEGREE } from '../../src/analysis/units';
-import type { CameraGeometry } from '../../src/devices/Camera';
+import { RADIANS_PER_DEGREE } from './units';
+import type { CameraGeometry } from '../devices/Camera';
 
 /** An ideal centred camera. `fieldOfViewDeg` spans the frame's long side. */
 export function createGeometry(widthPx: number, heightPx: number, fieldOfViewDeg: number): CameraGeometry {
