@@ -40,6 +40,8 @@ export interface VideoPlayerProps {
   /** A `FileStore` path. */
   filePath: string;
   isPlaying: boolean;
+  /** `cover` crops the picture to fill the view. The default, `contain`, shows all of it. */
+  contentFit?: 'contain' | 'cover';
   /** Reports the position in the file about 10 times a second while playing. */
   onProgress(positionMs: number): void;
   onEnd(): void;
@@ -55,7 +57,7 @@ export interface NativeViews {
   CameraPreview: ComponentType;
   /** Null when this build cannot show a basemap. */
   Basemap: ComponentType<BasemapProps> | null;
-  /** Muted, without controls, scaled to fit inside the view. */
+  /** Muted and without controls. */
   VideoPlayer: ComponentType<VideoPlayerProps>;
   /** A still picture of the video at `positionMs`, scaled to cover the view; empty when it cannot be read. */
   VideoThumbnail: ComponentType<{ filePath: string; positionMs: number }>;

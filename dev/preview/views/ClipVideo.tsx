@@ -7,7 +7,6 @@ const PROGRESS_INTERVAL_MS = 100;
 interface ClipVideoProps extends Partial<VideoPlayerProps> {
   files: FileStore;
   filePath: string;
-  objectFit: 'contain' | 'cover';
   /** Where the video stands when it opens. */
   positionMs?: number;
 }
@@ -18,7 +17,7 @@ export function ClipVideo(props: ClipVideoProps): ReactElement {
     ref,
     files,
     filePath,
-    objectFit,
+    contentFit = 'contain',
     positionMs = 0,
     isPlaying = false,
     onProgress,
@@ -62,7 +61,7 @@ export function ClipVideo(props: ClipVideoProps): ReactElement {
     <video
       ref={videoRef}
       className="native-view"
-      style={{ objectFit }}
+      style={{ objectFit: contentFit }}
       muted
       playsInline
       onEnded={onEnd}

@@ -9,7 +9,7 @@ export function createViews(camera: PreviewCamera, files: FileStore): NativeView
     CameraPreview: () => <CameraCanvas camera={camera} />,
     // As on a phone without a Maps key, the app draws the route itself.
     Basemap: null,
-    VideoPlayer: (props) => <ClipVideo {...props} files={files} objectFit="contain" />,
-    VideoThumbnail: (props) => <ClipVideo {...props} files={files} objectFit="cover" />,
+    VideoPlayer: (props) => <ClipVideo {...props} files={files} />,
+    VideoThumbnail: (props) => <ClipVideo {...props} files={files} contentFit="cover" />,
   };
 }

@@ -7,7 +7,7 @@ import type { VideoPlayerProps } from '../../devices/NativeViews';
 const PROGRESS_INTERVAL_S = 0.1;
 
 export function VideoPlayer(props: Omit<VideoPlayerProps, 'filePath'> & { uri: string }): ReactElement {
-  const { ref, uri, isPlaying, onProgress, onEnd, onError } = props;
+  const { ref, uri, isPlaying, contentFit = 'contain', onProgress, onEnd, onError } = props;
   const player = useVideoPlayer(uri, (newPlayer) => {
     newPlayer.muted = true;
     // A silent clip must not stop the user's music.
@@ -34,7 +34,7 @@ export function VideoPlayer(props: Omit<VideoPlayerProps, 'filePath'> & { uri: s
     <VideoView
       player={player}
       nativeControls={false}
-      contentFit="contain"
+      contentFit={contentFit}
       allowsVideoFrameAnalysis={false}
       // Android's default surface ignores its parents' clipping and fading.
       surfaceType="textureView"

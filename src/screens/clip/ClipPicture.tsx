@@ -60,7 +60,8 @@ export function ClipPicture({
     <View style={[!isEnlarged && styles.picture, style]}>
       {/* Screen readers use the play button. */}
       <Pressable accessible={false} onPress={playback.togglePlayback} style={StyleSheet.absoluteFill}>
-        <VideoPlayer {...playback.videoProps} />
+        {/* Uncropped, a clip from a portrait mount would be a narrow strip. */}
+        <VideoPlayer {...playback.videoProps} contentFit={isEnlarged ? 'contain' : 'cover'} />
       </Pressable>
       {!isEnlarged && (
         <View style={styles.badges}>

@@ -72,6 +72,13 @@ describe('playback', () => {
     expect(getVideo().isPlaying).toBe(true);
   });
 
+  test('enlarging the video shows the whole picture', async () => {
+    await renderPlayer();
+    expect(getVideo().contentFit).toBe('cover');
+    await press('Enlarge video');
+    expect(getVideo().contentFit).toBe('contain');
+  });
+
   test('enlarging the video keeps the playhead', async () => {
     await renderPlayer();
     playTo(8000);
