@@ -12,6 +12,8 @@ import { SIZE, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 import { Separator } from './Separator';
 
+const SCROLL_EVENT_INTERVAL_MS = 16;
+
 interface ScreenProps {
   children: ReactNode;
   background?: 'background' | 'surface';
@@ -37,6 +39,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const [viewportHeightDp, setViewportHeightDp] = useState(0);
   const [contentHeightDp, setContentHeightDp] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const isOverflowing = Math.round(contentHeightDp) > Math.round(viewportHeightDp);
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   const contentEnd = { paddingBottom: SPACING.xxl + (footer ? 0 : insets.bottom) };
@@ -44,10 +47,13 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors[background] }]}>
       <View style={[styles.fill, safeArea]}>
         {header}
+        {header && isScrollable ? <Separator isHidden={!isScrolled} /> : null}
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
             onLayout={(event) => setViewportHeightDp(event.nativeEvent.layout.height)}
+            onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+            scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
             onContentSizeChange={(_, heightDp) => setContentHeightDp(heightDp)}
             contentContainerStyle={[styles.column, styles.content, contentEnd, contentStyle]}
           >
@@ -56,11 +62,7 @@ export function Screen({
         ) : (
           <View style={[styles.column, styles.fill, contentStyle]}>{children}</View>
         )}
-        {footer ? (
-          <View style={!isOverflowing && styles.hidden}>
-            <Separator />
-          </View>
-        ) : null}
+        {footer ? <Separator isHidden={!isOverflowing} /> : null}
         {footer && (
           <View
             style={[styles.column, styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}
@@ -75,7 +77,6 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { opacity: 0 },
   column: { width: '100%', maxWidth: SIZE.maxContentWidth, alignSelf: 'center' },
   content: { flexGrow: 1, paddingHorizontal: SPACING.screenMargin },
   footer: { paddingHorizontal: SPACING.screenMargin, paddingTop: SPACING.md, gap: SPACING.buttonGap },

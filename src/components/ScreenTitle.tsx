@@ -18,11 +18,13 @@ export function ScreenTitle({ title, trailing }: { title: string; trailing?: Rea
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
     minHeight: SIZE.touchTarget,
     marginTop: SPACING.md,
     marginBottom: SPACING.sm,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 /** Invisible, and forbids a line break at its position (Unicode Standard Annex 14). */
 const WORD_JOINER = '\u2060';
-/** Shorter text is a label that fits its line. */
-const MIN_LENGTH = 11;
+/** Shorter text is a label that fits its line at any text size. */
+const MIN_LENGTH = 5;
 
 const KANA = /[ぁ-ヿ]/;
 const KANJI = '[一-鿿]';

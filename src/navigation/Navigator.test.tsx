@@ -154,6 +154,12 @@ describe('outside a drive', () => {
     expect(screen.queryByTestId('screen-storage')).toBeNull();
   });
 
+  test('the lock says that a summary is waiting under it', async () => {
+    const { navigation } = await moveAt(30);
+    await act(async () => navigation.push({ name: 'tripSummary', tripId: 'trip' }));
+    expect(screen.getByText(/Park to see its summary/)).toBeOnTheScreen();
+  });
+
   test('stopping releases the lock', async () => {
     const { car } = await moveAt(30);
     await act(() => car.run([{ durationS: 4, speedKmh: 0 }, { durationS: 6 }]));

@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { useServices } from '../app/ServicesContext';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
@@ -12,7 +13,8 @@ import { useMessages } from '../i18n/useMessages';
 
 /** Covers the app while the car moves outside a drive. */
 export function SpeedLockScreen(): ReactElement {
-  const { drive } = useServices();
+  const { drive, navigation } = useServices();
+  const isAfterDrive = useStore(navigation, ({ stack }) => stack.at(-1)?.name === 'tripSummary');
   const { speedLock } = useMessages(appMessages);
   const { emergencyContacts } = useMessages(commonMessages);
   useAnnouncement(speedLock.title);
@@ -28,7 +30,11 @@ export function SpeedLockScreen(): ReactElement {
         />
       }
     >
-      <EmptyState icon={Lock} title={speedLock.title} message={speedLock.message} />
+      <EmptyState
+        icon={Lock}
+        title={speedLock.title}
+        message={isAfterDrive ? speedLock.afterDriveMessage : speedLock.message}
+      />
     </Screen>
   );
 }

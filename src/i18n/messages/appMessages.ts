@@ -5,6 +5,7 @@ export const appMessages = defineMessages(
     speedLock: {
       title: 'Locked while moving',
       message: 'Warnings and recording are off.\nPark somewhere safe to start a drive.',
+      afterDriveMessage: 'The drive has ended, so warnings and recording are off. Park to see its summary.',
     },
     storageFailure: {
       title: 'Your data could not be opened',
@@ -21,6 +22,7 @@ export const appMessages = defineMessages(
     speedLock: {
       title: '走行中は操作できません',
       message: '警告と録画は動作していません。\n安全な場所に停車して操作してください。',
+      afterDriveMessage: '運転を終了し、警告と録画を止めました。\n停車すると、まとめを表示します。',
     },
     storageFailure: {
       title: 'データを開けませんでした',

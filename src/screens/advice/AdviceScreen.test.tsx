@@ -36,7 +36,7 @@ test('searching nonsense shows "No advice found"', async () => {
 test('an English query finds the Japanese article on a Japanese phone', async () => {
   await renderScreen(<AdviceScreen />, { devices: { ...createFakeAppDevices(), language: 'ja' } });
   typeQuery('batery');
-  expect(screen.getByText('バッテリーが上がった')).toBeOnTheScreen();
+  expect(screen.getByLabelText('バッテリーが上がった')).toBeOnTheScreen();
 });
 
 test('"Clear search" in the empty state restores the list', async () => {

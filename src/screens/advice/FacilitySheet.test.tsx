@@ -29,12 +29,12 @@ test('shows the name, the type and the rounded distance', async () => {
 
 test('shows the Japanese name when there is no English one', async () => {
   await renderScreen(createSheet({ ...FACILITY, englishName: undefined }));
-  expect(screen.getByText('見本パーキングエリア')).toBeOnTheScreen();
+  expect(screen.getByLabelText('見本パーキングエリア')).toBeOnTheScreen();
 });
 
 test('shows the Japanese name on a Japanese phone', async () => {
   await renderScreen(createSheet(), { devices: { ...createFakeAppDevices(), language: 'ja' } });
-  expect(screen.getByText('見本パーキングエリア')).toBeOnTheScreen();
+  expect(screen.getByLabelText('見本パーキングエリア')).toBeOnTheScreen();
 });
 
 test('opens an article that suits the type', async () => {

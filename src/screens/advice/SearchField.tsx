@@ -37,7 +37,7 @@ export function SearchField({ query, onChange, onSubmit }: SearchFieldProps): Re
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         enterKeyHint="search"
-        maxFontSizeMultiplier={MAX_FONT_SCALE.body}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.title2}
         style={styles.input}
       />
       {query !== '' && (

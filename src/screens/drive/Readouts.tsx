@@ -13,7 +13,8 @@ const SIZES = {
 };
 /** Text is centred in its line, so smaller digits must move down by half their loss in height. */
 const BASELINE_SHIFT = 0.36;
-const MAX_FONT_SCALE = 1.15;
+/** A larger label would lose the word "approx." on a small phone. */
+const MAX_FONT_SCALE = 1;
 
 interface ReadoutProps {
   label: string;

@@ -19,6 +19,9 @@ import { useMessages } from '../../i18n/useMessages';
 import { createStyles } from '../../theme/createStyles';
 import { RADIUS, SIZE, SPACING } from '../../theme/metrics';
 
+/** The three buttons, and the heading above them, must fit a small screen at any text size. */
+export const MAX_CALLS_FONT_SCALE = 1.3;
+
 export function CallButtons({ isCompact }: { isCompact: boolean }): ReactElement {
   const { storage } = useServices();
   const styles = useStyles();
@@ -53,8 +56,12 @@ export function CallButtons({ isCompact }: { isCompact: boolean }): ReactElement
         >
           <Icon icon={Shield} />
           <View style={styles.insurerLabels}>
-            <Text variant={isCompact ? 'headline' : 'title3'}>{messages.insurer}</Text>
-            <Text color="textSecondary">{insurerPhone}</Text>
+            <Text variant={isCompact ? 'headline' : 'title3'} maxFontSizeMultiplier={MAX_CALLS_FONT_SCALE}>
+              {messages.insurer}
+            </Text>
+            <Text color="textSecondary" maxFontSizeMultiplier={MAX_CALLS_FONT_SCALE}>
+              {insurerPhone}
+            </Text>
           </View>
           <Icon icon={Phone} size={22} isFilled strokeWidth={0} />
         </Touchable>

@@ -15,7 +15,7 @@ import { DriveSessionContext } from '../drive/DriveSessionContext';
 import { RecordButton } from '../drive/RecordButton';
 import { WarningBorder } from '../drive/WarningBorder';
 import { AccidentSteps } from './AccidentSteps';
-import { CallButtons } from './CallButtons';
+import { CallButtons, MAX_CALLS_FONT_SCALE } from './CallButtons';
 import { DispatcherLocation } from './DispatcherLocation';
 import { ImpactStatus } from './ImpactStatus';
 
@@ -29,7 +29,11 @@ export function EmergencyScreen({ impact }: { impact?: ImpactReference }): React
   const calls = (
     <View style={styles.calls}>
       <View style={styles.heading}>
-        <Text variant={isCompact ? 'title2' : 'title1'} role="heading">
+        <Text
+          variant={isCompact ? 'title2' : 'title1'}
+          role="heading"
+          maxFontSizeMultiplier={MAX_CALLS_FONT_SCALE}
+        >
           {title}
         </Text>
         {impact && <ImpactStatus impact={impact} />}

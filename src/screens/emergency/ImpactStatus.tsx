@@ -12,6 +12,7 @@ import { emergencyMessages } from '../../i18n/messages/emergencyMessages';
 import { useMessages } from '../../i18n/useMessages';
 import type { Clip } from '../../storage/recordSchemas';
 import { SPACING } from '../../theme/metrics';
+import { MAX_CALLS_FONT_SCALE } from './CallButtons';
 
 /** Says what became of the footage of the impact. */
 export function ImpactStatus({ impact }: { impact: ImpactReference }): ReactElement {
@@ -23,7 +24,7 @@ export function ImpactStatus({ impact }: { impact: ImpactReference }): ReactElem
   return (
     <View role="status" style={styles.status}>
       <Icon icon={state === 'saved' ? CircleCheck : TriangleAlert} color={color} size={20} />
-      <Text color={color} weight="500" style={styles.label}>
+      <Text color={color} weight="500" maxFontSizeMultiplier={MAX_CALLS_FONT_SCALE} style={styles.label}>
         {clipStatuses[state](formatTime(impact.at))}
       </Text>
     </View>

@@ -21,7 +21,8 @@ export function SloganBlock({ slogan, widthDp }: { slogan: Slogan; widthDp: numb
   return (
     <View style={styles.block}>
       <Text variant="slogan" role="heading" aria-label={slogan.text} accessibilityLanguage="ja" style={size}>
-        {lines.join('\n')}
+        {/* The sources print the wave dash as an ASCII tilde. */}
+        {lines.join('\n').replaceAll('~', '〜')}
       </Text>
       {language === 'en' && (
         <Text variant="callout" weight="500">
