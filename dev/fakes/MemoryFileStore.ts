@@ -65,14 +65,6 @@ export class MemoryFileStore implements FileStore {
     if (chunk.length < bytes.length) throw new Error(`No space left on the device for ${filePath}.`);
   }
 
-  move(sourcePath: string, targetPath: string): void {
-    this.injectFaults(targetPath);
-    this.requireParentDirectory(targetPath);
-    if (this.files.has(targetPath)) throw new Error(`targetPath ${targetPath} already exists.`);
-    this.files.set(targetPath, this.getFile(sourcePath));
-    this.files.delete(sourcePath);
-  }
-
   delete(path: string): void {
     if (!this.files.has(path) && !this.directories.has(path)) return;
     this.injectFaults(path);

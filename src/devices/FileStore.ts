@@ -18,8 +18,6 @@ export interface FileStore {
   openReader(filePath: string): FileReader;
   /** Creates the file when it does not exist. Its directory must exist. */
   append(filePath: string, bytes: Uint8Array): void;
-  /** Atomic. `targetPath` must not exist. */
-  move(sourcePath: string, targetPath: string): void;
   /** Deletes a file, or a directory with its contents; does nothing when it does not exist. */
   delete(path: string): void;
   getFreeBytes(): number;

@@ -112,14 +112,14 @@ export class DriveSession {
     const alert = this.announcer.getDisplayedAlert();
     if (alert || !isInForeground) this.dimmer.wake(timestampMs);
     else this.dimmer.update(timestampMs);
-    this.store.setState({ ...readouts, alert, isDimmed: this.dimmer.isDimmed });
+    this.store.setState({ ...readouts, alert });
   }
 
   private showChangedAlert(timestampMs: number): void {
     const alert = this.announcer.getDisplayedAlert();
     if (alert === this.store.getState().alert) return;
     this.dimmer.wake(timestampMs);
-    this.store.setState({ alert, isDimmed: false });
+    this.store.setState({ alert });
   }
 
   private handleForegroundChange(): void {
@@ -131,7 +131,7 @@ export class DriveSession {
     this.cancelTick?.();
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.pipeline.stopAnalysis();
-    this.store.setState({ phase: 'ending', alert: null, isDimmed: false });
+    this.store.setState({ phase: 'ending', alert: null });
     this.wakeScreen();
     this.pipeline.finishTrip(state, endMs);
     try {

@@ -51,10 +51,9 @@ export interface DriveState {
   /** The time left to record, to a tenth of a second; null when no clip is being saved. */
   savingRemainingS: number | null;
   hasClipLocation: boolean;
-  isDimmed: boolean;
 }
 
-export type DriveReadouts = Omit<DriveState, 'phase' | 'alert' | 'isDimmed'>;
+export type DriveReadouts = Omit<DriveState, 'phase' | 'alert'>;
 
 export const INITIAL_DRIVE_STATE: DriveState = {
   phase: 'ready',
@@ -71,5 +70,4 @@ export const INITIAL_DRIVE_STATE: DriveState = {
   recorder: 'off',
   savingRemainingS: null,
   hasClipLocation: false,
-  isDimmed: false,
 };

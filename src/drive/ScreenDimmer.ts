@@ -5,7 +5,7 @@ const MINUTE_MS = 60_000;
 const WAKE_DURATION_MS = 20_000;
 
 export class ScreenDimmer {
-  isDimmed = false;
+  private isDimmed = false;
   private dimAtMs: number;
 
   constructor(

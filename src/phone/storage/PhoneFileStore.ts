@@ -49,10 +49,6 @@ export class PhoneFileStore implements FileStore {
     }
   }
 
-  move(sourcePath: string, targetPath: string): void {
-    new File(this.root, sourcePath).moveSync(new File(this.root, targetPath));
-  }
-
   delete(path: string): void {
     const uri = Paths.join(this.root, path);
     const { exists, isDirectory } = Paths.info(uri);

@@ -69,10 +69,6 @@ export function createMockFileSystem(disk: MemoryFileStore): object {
       disk.append(this.path, new Uint8Array());
     }
 
-    moveSync(target: File): void {
-      disk.move(this.path, target.path);
-    }
-
     open(): object {
       const reader = disk.openReader(this.path);
       const handle = {
