@@ -1,6 +1,6 @@
 /** Hands data to other apps. Each method rejects when no app can take it. */
 export interface ExternalApps {
-  /** Opens a `tel:` URL in the dialer or an `https:` URL in the browser. */
+  /** Opens a `tel:` URL in the dialler or an `https:` URL in the browser. */
   openUrl(url: string): Promise<void>;
   shareText(text: string): Promise<void>;
   /** `filePath` is a `FileStore` path. */

@@ -9,7 +9,7 @@ export interface Vector3 {
 
 export interface MotionSample {
   timestampMs: number;
-  /** Gravity included: at rest the upward axis reads +9.8. */
+  /** Includes gravity, so a still phone reads +9.8 upwards. */
   accelMps2: Vector3;
   /** Null when the phone has no gyroscope. */
   gyroRadps: Vector3 | null;

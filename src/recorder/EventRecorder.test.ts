@@ -23,7 +23,7 @@ describe('a trigger', () => {
     expect(harness.storage.clips.get(clip.id)).toEqual(clip);
   });
 
-  test("in a trip's first 10 s gives a shorter saved clip", async () => {
+  test('while the buffer is still filling saves a shorter clip', async () => {
     const harness = new RecorderHarness(source);
     const clip = await harness.recordClipAt(4_000);
     expect([clip.state, harness.getRangeMs(clip)]).toEqual(['saved', [1_000, 14_000]]);
