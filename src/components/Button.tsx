@@ -11,8 +11,6 @@ import { Touchable } from './Touchable';
 const VARIANTS = {
   primary: { background: 'accent', content: 'onAccent' },
   secondary: { background: 'fill', content: 'text' },
-  /** A secondary button over a map, which is as grey as `fill`. */
-  raised: { background: 'surface', content: 'text' },
   danger: { background: 'dangerFill', content: 'onDanger' },
   secondaryDanger: { background: 'fill', content: 'danger' },
 } as const satisfies Record<string, { background: ColorToken; content: ColorToken }>;

@@ -21,13 +21,16 @@ export function MapSheet({ layout, map, header, footer, children }: MapSheetProp
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isLandscape, mapSize, mapInsets } = layout;
-  const overlaySides = { left: mapInsets.left, right: mapInsets.right };
   return (
     <View style={[styles.screen, isLandscape && styles.landscapeScreen]}>
       <View style={[styles.map, mapSize]}>
         {map}
-        <View style={[styles.overlay, overlaySides, { top: insets.top }]}>{header}</View>
-        {isLandscape && <View style={[styles.overlay, overlaySides, { bottom: 0 }]}>{footer}</View>}
+        <View style={[styles.header, { top: insets.top, left: mapInsets.left, right: mapInsets.right }]}>
+          {header}
+        </View>
+        {isLandscape && footer && (
+          <View style={[styles.footer, styles.mapFooter, { paddingLeft: mapInsets.left }]}>{footer}</View>
+        )}
       </View>
       <View
         style={[
@@ -39,7 +42,7 @@ export function MapSheet({ layout, map, header, footer, children }: MapSheetProp
       >
         <View style={styles.column}>
           {children}
-          {!isLandscape && footer}
+          {!isLandscape && footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </View>
     </View>
@@ -50,7 +53,9 @@ const useStyles = createStyles((colors) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapLand },
   landscapeScreen: { flexDirection: 'row' },
   map: { overflow: 'hidden' },
-  overlay: { position: 'absolute', pointerEvents: 'box-none' },
+  header: { position: 'absolute', pointerEvents: 'box-none' },
+  footer: { borderTopWidth: 1, borderTopColor: colors.separator, backgroundColor: colors.surface },
+  mapFooter: { position: 'absolute', right: 0, bottom: 0, left: 0, paddingRight: SHEET_OVERLAP_DP },
   sheet: {
     flex: 1,
     overflow: 'hidden',
@@ -70,7 +75,6 @@ const useStyles = createStyles((colors) => ({
     marginLeft: -SHEET_OVERLAP_DP,
     marginVertical: -1,
     borderRightWidth: 0,
-    borderBottomLeftRadius: RADIUS.large,
   },
   column: { flex: 1, width: '100%', maxWidth: SIZE.maxContentWidth, alignSelf: 'center' },
 }));

@@ -46,7 +46,7 @@ export function TripSummaryScreen({ tripId }: { tripId: string }): ReactElement 
       buttons={[
         {
           label: messages.viewDetails,
-          variant: layout.isLandscape ? 'raised' : 'secondary',
+          variant: 'secondary',
           onPress: () => navigation.push({ name: 'tripDetail', tripId }),
         },
         { label: common.done, onPress: navigation.popToTabs },
@@ -81,7 +81,6 @@ export function TripSummaryScreen({ tripId }: { tripId: string }): ReactElement 
         )}
         {!areClipsFirst && clipList}
       </ScrollView>
-      {!layout.isLandscape && <Separator />}
     </MapSheet>
   );
 }
