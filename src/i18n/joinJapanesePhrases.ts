@@ -17,6 +17,7 @@ const PHRASE_BOUNDARY = new RegExp(
     // The common ones that begin in hiragana.
     `(?=[おご]${KANJI}|けが|もう一|すべて|ほか)`,
     '(?<=[がはも])(?=あり|でき)',
+    '(?<=[てで])(?=いま[すせ]|ください)',
   ].join('|'),
 );
 /** A character after which a line could break, because it or the next one is Japanese. */

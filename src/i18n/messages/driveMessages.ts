@@ -50,7 +50,7 @@ export const driveMessages = defineMessages(
       filling: '10 s before and 10 s after',
       ready: '10 s before and 10 s after',
       saving: 'Keeping the next few seconds',
-      lowStorage: 'Needs 500 MB of free storage',
+      lowStorage: 'Needs 500 MB free',
       failed: 'The recorder is restarting',
     } satisfies Record<RecorderState, string>,
     alerts,
