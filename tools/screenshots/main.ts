@@ -1,22 +1,31 @@
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { chromium, type Browser } from '@playwright/test';
+import { chromium } from '@playwright/test';
 import { findChromium } from '../common/findChromium';
 import { mapConcurrently } from '../common/mapConcurrently';
-import { captureLaunch } from './captureLaunch';
-import type { ScreenshotPage, StateDescription } from './page/ScreenshotPage';
+import type { StateDescription } from './page/ScreenshotPage';
+import { PhonePage, type Screenshot } from './PhonePage';
 import { servePage } from './servePage';
-import { COLOR_SCHEMES, LANGUAGES, PHONE_SIZES, type Launch } from './variants';
+import { COLOR_SCHEMES, LANGUAGES, ORIENTATIONS, PHONE_SIZES, type Launch } from './variants';
 import { writeContactSheets } from './writeContactSheets';
+import { README_LAUNCHES, writeReadmeImage } from './writeReadmeImage';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+const README_IMAGE_PATH = path.resolve(__dirname, '../../docs/images/screens.png');
 /** Each page keeps a renderer and the compositor busy. */
-const CONCURRENT_PAGE_COUNT = Math.ceil(availableParallelism() / 2);
+const PAGE_COUNT = Math.ceil(availableParallelism() / 2);
 
 const { values: options, positionals: filters } = parseArgs({
   allowPositionals: true,
-  options: { language: { type: 'string' }, scheme: { type: 'string' }, size: { type: 'string' } },
+  options: {
+    language: { type: 'string' },
+    scheme: { type: 'string' },
+    size: { type: 'string' },
+    orientation: { type: 'string' },
+    'large-text': { type: 'boolean', default: false },
+    readme: { type: 'boolean', default: false },
+  },
 });
 
 function selectValues<Value extends string>(name: keyof typeof options, values: readonly Value[]): Value[] {
@@ -27,25 +36,23 @@ function selectValues<Value extends string>(name: keyof typeof options, values: 
 
 function listLaunches({ id, orientations, isAlwaysDark }: StateDescription): Launch[] {
   const colorSchemes = isAlwaysDark ? ['dark' as const] : selectValues('scheme', COLOR_SCHEMES);
-  return orientations.flatMap((orientation) =>
-    selectValues('size', PHONE_SIZES).flatMap((size) =>
-      selectValues('language', LANGUAGES).map((language) => ({
-        stateId: id,
-        language,
-        size,
-        orientation,
-        colorSchemes,
-      })),
-    ),
-  );
+  return selectValues('orientation', ORIENTATIONS)
+    .filter((orientation) => orientations.includes(orientation))
+    .flatMap((orientation) =>
+      selectValues('size', PHONE_SIZES).flatMap((size) =>
+        selectValues('language', LANGUAGES).map((language) => ({
+          stateId: id,
+          language,
+          size,
+          orientation,
+          colorSchemes,
+          hasLargeText: options['large-text'],
+        })),
+      ),
+    );
 }
 
-async function listMatchingStates(browser: Browser, pageUrl: string): Promise<StateDescription[]> {
-  const page = await browser.newPage();
-  page.on('pageerror', (error) => console.error(error));
-  await page.goto(pageUrl);
-  const states = await page.evaluate(() => (window as unknown as ScreenshotPage).listStates());
-  await page.close();
+function selectStates(states: StateDescription[]): StateDescription[] {
   const matches = states.filter(
     ({ id }) => filters.length === 0 || filters.some((filter) => id.includes(filter)),
   );
@@ -55,16 +62,29 @@ async function listMatchingStates(browser: Browser, pageUrl: string): Promise<St
   );
 }
 
-async function captureStates(browser: Browser, pageUrl: string): Promise<void> {
-  const launches = (await listMatchingStates(browser, pageUrl)).flatMap(listLaunches);
-  const results = await mapConcurrently(launches, CONCURRENT_PAGE_COUNT, (launch) =>
-    captureLaunch(browser, pageUrl, launch, OUTPUT_DIRECTORY).catch((error: Error) => {
-      console.error(`${launch.stateId} (${launch.language}, ${launch.size}) failed: ${error.message}`);
+async function captureLaunches(
+  launches: Launch[],
+  openPage: () => Promise<PhonePage>,
+): Promise<Screenshot[]> {
+  const idlePages: PhonePage[] = [];
+  const results = await mapConcurrently(launches, PAGE_COUNT, async (launch) => {
+    const page = idlePages.pop() ?? (await openPage());
+    try {
+      return await page.capture(launch, OUTPUT_DIRECTORY);
+    } catch (error) {
+      console.error(`${launch.stateId} (${launch.language}, ${launch.size}) failed: ${String(error)}`);
       process.exitCode = 1;
       return [];
-    }),
-  );
-  const screenshots = results.flat();
+    } finally {
+      idlePages.push(page);
+    }
+  });
+  return results.flat();
+}
+
+async function updateContactSheets(openPage: () => Promise<PhonePage>): Promise<void> {
+  const states = selectStates(await (await openPage()).listStates());
+  const screenshots = await captureLaunches(states.flatMap(listLaunches), openPage);
   console.log(`Saved ${screenshots.length} screenshots in ${OUTPUT_DIRECTORY}`);
   for (const area of new Set(screenshots.map(({ stateId }) => path.dirname(stateId)))) {
     const areaScreenshots = screenshots.filter(({ stateId }) => path.dirname(stateId) === area);
@@ -73,12 +93,20 @@ async function captureStates(browser: Browser, pageUrl: string): Promise<void> {
   }
 }
 
+async function updateReadmeImage(openPage: () => Promise<PhonePage>): Promise<void> {
+  const screenshots = await captureLaunches(README_LAUNCHES, openPage);
+  if (screenshots.length < README_LAUNCHES.length) throw new Error(`${README_IMAGE_PATH} was not changed.`);
+  await writeReadmeImage(screenshots, README_IMAGE_PATH);
+  console.log(README_IMAGE_PATH);
+}
+
 async function main(): Promise<void> {
   const executablePath = findChromium();
-  const server = await servePage();
+  const server = await servePage(options['large-text']);
   const browser = await chromium.launch({ executablePath });
   try {
-    await captureStates(browser, server.url);
+    const update = options.readme ? updateReadmeImage : updateContactSheets;
+    await update(() => PhonePage.open(browser, server.url));
   } finally {
     await browser.close();
     await server.close();

@@ -4,6 +4,7 @@ import type { Language } from '../../src/devices/Speaker';
 export const LANGUAGES: Language[] = ['en', 'ja'];
 export const COLOR_SCHEMES = ['light', 'dark'] as const;
 export const PHONE_SIZES = ['small', 'large'] as const;
+export const ORIENTATIONS: Orientation[] = ['portrait', 'landscape'];
 
 export type ColorScheme = (typeof COLOR_SCHEMES)[number];
 export type PhoneSize = (typeof PHONE_SIZES)[number];
@@ -15,6 +16,15 @@ export interface Launch {
   size: PhoneSize;
   orientation: Orientation;
   colorSchemes: ColorScheme[];
+  /** Whether the system's text size is 200%. */
+  hasLargeText: boolean;
+}
+
+export function getVariantName(launch: Launch, colorScheme: ColorScheme): string {
+  const { language, size, orientation, hasLargeText } = launch;
+  return [language, colorScheme, size, orientation === 'landscape' && orientation, hasLargeText && 'text200']
+    .filter(Boolean)
+    .join('-');
 }
 
 interface Screen {

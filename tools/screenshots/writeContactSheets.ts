@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp, { type OverlayOptions } from 'sharp';
-import type { Screenshot } from './captureLaunch';
+import type { Screenshot } from './PhonePage';
 
 const SHEET_WIDTH_PX = 2000;
 const MAX_SHEET_HEIGHT_PX = 2000;

@@ -6,6 +6,10 @@
     <link rel="icon" href="data:," />
     <title>Screenshots</title>
     <style>
+      /* A phone draws no focus ring. */
+      * {
+        outline: none;
+      }
       /* The system's bars, which show content that strays under them. */
       #status-bar,
       #home-bar {

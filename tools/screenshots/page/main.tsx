@@ -12,6 +12,7 @@ import type { ScreenshotPage } from './ScreenshotPage';
 
 /** Long enough for the first render and its effects. */
 const MOUNT_DURATION_MS = 100;
+const DIMMED_FILTER = 'brightness(0.4)';
 
 const modules = import.meta.glob<ScreenshotState[]>('../states/*.{ts,tsx}', {
   eager: true,
@@ -55,6 +56,7 @@ page.showState = async (id, language, orientation) => {
     // Only <App> shows the screen for storage that cannot be opened.
     await mountApp(<App devices={devices} />);
   }
+  if (devices.display.isDimmed) document.body.style.filter = DIMMED_FILTER;
   await document.fonts.ready;
 };
 

@@ -39,7 +39,11 @@ export const states: ScreenshotState[] = [
       return search(context, 'battery');
     },
   },
-  { name: 'article', act: (context) => openArticle(context, 'flat-battery') },
+  {
+    name: 'article',
+    orientations: ['portrait', 'landscape'],
+    act: (context) => openArticle(context, 'flat-battery'),
+  },
   { name: 'article-urgent', act: (context) => openArticle(context, 'first-aid') },
   {
     name: 'article-calls',
@@ -64,6 +68,7 @@ export const states: ScreenshotState[] = [
   },
   ...FACILITY_TYPES.map((type): ScreenshotState => ({
     name: `facility-${type.replace(/[A-Z]/, '-$&').toLowerCase()}`,
+    orientations: type === 'restArea' ? ['portrait', 'landscape'] : ['portrait'],
     position: facilities.find((facility) => facility.type === type),
     act: ({ devices }) => devices.clock.advanceBy(5_000),
   })),

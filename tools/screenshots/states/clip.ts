@@ -16,10 +16,11 @@ const withClipState = (state: 'saving' | 'partial' | 'failed'): TripSeed => ({
 const tapButton = (key: 'enlarge' | 'export' | 'share' | 'deleteClip') => (context: ActContext) =>
   context.tap(clipMessages[context.devices.language][key]);
 
+/** The trigger of a whole clip is in the middle of the scrubber. */
 async function scrubToTrigger({ tap, swipe, devices }: ActContext): Promise<void> {
   const messages = clipMessages[devices.language];
   await tap(messages.pause);
-  await swipe(messages.position, -12);
+  await swipe(messages.position, 1);
 }
 
 const clipStates: ScreenshotState[] = [
@@ -33,7 +34,8 @@ const clipStates: ScreenshotState[] = [
     act: tapButton('enlarge'),
     orientations: ['portrait', 'landscape'],
   }),
-  createRouteState(ROUTE, 'impact-playing', { trip: CRASH_TRIP }),
+  createRouteState(ROUTE, 'impact', { trip: CRASH_TRIP, act: scrubToTrigger }),
+  createRouteState(ROUTE, 'playing', { trip: TOWN_TRIP }),
   createRouteState(ROUTE, 'partial', { trip: withClipState('partial'), act: scrubToTrigger }),
   createRouteState(ROUTE, 'failed', { trip: withClipState('failed') }),
   createRouteState(ROUTE, 'missing-file', {

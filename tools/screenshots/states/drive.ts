@@ -1,3 +1,4 @@
+import type { DetectionFrame } from '../../../src/devices/Detection';
 import { driveMessages } from '../../../src/i18n/messages/driveMessages';
 import type { ActContext, ScreenshotState } from '../ScreenshotState';
 import { attachFootage } from './fixtures/attachFootage';
@@ -32,6 +33,13 @@ function record({ services }: ActContext): void {
   services.drive.store.getState().session?.record();
 }
 
+/** Makes every later frame report `image` and no vehicle. */
+function obscureCamera({ devices: { camera }, drive }: ActContext, image: DetectionFrame['image']): void {
+  const emitFrame = camera.emitFrame.bind(camera);
+  drive.leadDistanceM = null;
+  camera.emitFrame = (frame) => emitFrame({ ...frame, image });
+}
+
 export const states: ScreenshotState[] = [
   addLandscape(createDrivingState('following', 0, () => {})),
   createDrivingState('amber-gap', 1, ({ drive }) => drive.run([{ durationS: 6, leadDistanceM: 21 }])),
@@ -62,6 +70,19 @@ export const states: ScreenshotState[] = [
   addLandscape(createDrivingState('heat', 2, ({ devices }) => devices.status.thermalState.set('serious'))),
   createDrivingState('low-storage', 6, ({ devices }) => (devices.files.freeBytes = 400e6)),
   createDrivingState('motion-stalled', 3, ({ drive }) => (drive.hasMotion = false)),
+  createDrivingState('dark', 8, (context) => obscureCamera(context, { meanLuminance: 0.08, contrast: 0.1 })),
+  createDrivingState('lens-blocked', 8, (context) =>
+    obscureCamera(context, { meanLuminance: 0.3, contrast: 0 }),
+  ),
+  createDrivingState('camera-taken', 1, ({ devices: { camera } }) => {
+    camera.openError = new Error('The camera is in use.');
+    camera.interrupt();
+  }),
+  createDrivingState(
+    'mount-moved',
+    4,
+    ({ drive }) => (drive.vehicle.mount = { yawDeg: 0, pitchDeg: 50, rollDeg: 0 }),
+  ),
   createDrivingState('dimmed', 300, () => {}),
   createDrivingState('holding-stop', 0, ({ devices, press }) =>
     press(driveMessages[devices.language].stopDrive),

@@ -29,7 +29,7 @@ const swipeRow = ({ swipe, devices }: ActContext): Promise<void> =>
   swipe(formatDay(SWIPED_DAY, devices.language), -90);
 
 export const states: ScreenshotState[] = [
-  createState('trips', PAST_TRIPS),
+  { ...createState('trips', PAST_TRIPS), orientations: ['portrait', 'landscape'] },
   createState('swiped', PAST_TRIPS, swipeRow),
   createState('delete', PAST_TRIPS, async (context) => {
     await swipeRow(context);

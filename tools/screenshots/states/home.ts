@@ -1,6 +1,7 @@
 import { KEYS } from '../../../src/storage/storageLayout';
 import { saveTestClip, saveTestTrip } from '../../../src/testing/testRecords';
 import type { ActContext, PrepareContext, ScreenshotState } from '../ScreenshotState';
+import { PAST_TRIPS, seedTrips } from './fixtures/sampleTrips';
 
 const SHIZUOKA = { lat: 34.9756, lon: 138.3828 };
 /** Mie has the longest slogan, Wakayama the longest issuer, and Osaka no slogan. */
@@ -18,9 +19,18 @@ function dismissInsurerPrompt({ storage }: PrepareContext): void {
 
 export const states: ScreenshotState[] = [
   {
-    name: 'slogan',
+    name: 'with-trips',
     position: SHIZUOKA,
     orientations: ['portrait', 'landscape'],
+    prepare(context) {
+      dismissInsurerPrompt(context);
+      seedTrips(context, PAST_TRIPS);
+    },
+    act: waitForFix,
+  },
+  {
+    name: 'slogan',
+    position: SHIZUOKA,
     prepare: dismissInsurerPrompt,
     act: waitForFix,
   },
@@ -48,6 +58,15 @@ export const states: ScreenshotState[] = [
     name: 'speed-lock',
     orientations: ['portrait', 'landscape'],
     act: ({ drive }) => drive.run([{ durationS: 8, speedKmh: 30 }]),
+  },
+  {
+    name: 'speed-lock-after-drive',
+    async act({ services, drive }) {
+      await services.drive.requestStart();
+      await drive.run([{ durationS: 8, speedKmh: 30 }]);
+      await services.drive.store.getState().session?.stop();
+      await drive.run([{ durationS: 3 }]);
+    },
   },
   { name: 'storage-failure', prepare: ({ devices }) => devices.keyValues.set(KEYS.formatVersion, '99') },
   {

@@ -25,7 +25,7 @@ function setLocationPermission(state: PermissionState) {
 }
 
 export const states: ScreenshotState[] = [
-  { name: 'safety-notice', isFirstLaunch: true },
+  { name: 'safety-notice', orientations: ['portrait', 'landscape'], isFirstLaunch: true },
   { name: 'safety-notice-end', isFirstLaunch: true, act: ({ scroll }) => scroll(2_000) },
   { name: 'ask-location', isFirstLaunch: true, act: (context) => passSteps(context, 0) },
   {
