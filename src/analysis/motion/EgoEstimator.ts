@@ -1,5 +1,6 @@
 import type { LocationFix } from '../../devices/LocationProvider';
 import type { MotionSample } from '../../devices/MotionSensor';
+import { predictSpeedMps } from '../location/GpsReading';
 import { LocationTracker } from '../location/LocationTracker';
 import { SpeedingDetector } from '../location/SpeedingDetector';
 import type { EgoState } from './EgoState';
@@ -78,7 +79,7 @@ export class EgoEstimator {
       this.motion && timestampMs - this.motion.lastSampleMs <= MOTION_TIMEOUT_MS ? this.motion : null;
     const navigator = motion?.navigator;
     return {
-      speedMps: navigator?.speedMps ?? reading?.speed?.speedMps ?? null,
+      speedMps: navigator?.speedMps ?? (reading && predictSpeedMps(reading, timestampMs)),
       hasFix: reading !== null,
       isStationary: navigator?.isStationary ?? reading?.isAtRest ?? false,
       longitudinalAccelMps2: navigator?.longitudinalAccelMps2 ?? null,
