@@ -6,7 +6,7 @@ const TONE_DURATION_MS = 300;
 /** Typical synthesiser rates; a Japanese character is about one syllable. */
 const SPEECH_MS_PER_CHARACTER: Record<Language, number> = { en: 65, ja: 150 };
 
-export interface Utterance {
+interface Utterance {
   text: string;
   language: Language;
   timestampMs: number;

@@ -13,7 +13,7 @@ import { createViews } from './views/createViews';
 const LEVEL_MOUNT = { horizonY: 0.5, bonnetY: 1 };
 const PARKED_LEAD_DISTANCE_M = 9;
 
-export interface PhoneOptions {
+interface PhoneOptions {
   language: Language;
   orientation: Orientation;
   /** Otherwise the safety notice, the permissions and the mount check are behind the user. */
@@ -21,7 +21,7 @@ export interface PhoneOptions {
   position?: Coordinates;
 }
 
-export interface SimulatedPhone {
+interface SimulatedPhone {
   devices: FakeAppDevices;
   drive: SimulatedDrive;
   camera: PreviewCamera;

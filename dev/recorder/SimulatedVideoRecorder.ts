@@ -13,7 +13,7 @@ const DEFAULT_STOP_LATENCY_MS = 150;
 /** A phone starts within this time, even when the source's next key frame is further away. */
 const MAX_START_LATENCY_MS = 1_000;
 
-export interface SimulatedRecorderOptions {
+interface SimulatedRecorderOptions {
   clock: Clock;
   /** Where the recorder writes. */
   files: FileStore;

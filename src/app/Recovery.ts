@@ -5,7 +5,7 @@ import type { Navigation } from '../navigation/createNavigation';
 import type { Storage } from '../storage/openStorage';
 import type { Clip } from '../storage/recordSchemas';
 
-export interface RecoveryNotice {
+interface RecoveryNotice {
   tripIds: string[];
   clips: Clip[];
   /** Storage failed during recovery. Nothing was deleted, and the next launch tries again. */

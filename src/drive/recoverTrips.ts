@@ -7,7 +7,7 @@ import type { ImpactReference } from './DriveListener';
 import { saveEndedTrip } from './saveEndedTrip';
 
 /** What was kept of the work that the last process left unfinished. */
-export interface RecoveryReport {
+interface RecoveryReport {
   tripIds: string[];
   clips: Clip[];
   /** The last impact of those trips and clips, for which Emergency contacts opens. */

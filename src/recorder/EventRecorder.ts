@@ -16,14 +16,14 @@ const TICK_INTERVAL_MS = 1_000;
 
 export type TriggerResult = 'started' | 'upgraded' | 'ignored' | 'lowStorage' | 'noFootage';
 
-export interface EventRecorderListener {
+interface EventRecorderListener {
   /** Called exactly once for each started clip, in the order of their triggers, even when storage fails. */
   onClipFinished(clip: Clip): void;
   /** Restarting the recording has not helped: reopen the camera. */
   onRecorderStalled(): void;
 }
 
-export interface RecorderStatus {
+interface RecorderStatus {
   buffer: BufferState;
   /** When the open clip ends; null without one. */
   savingUntilMs: number | null;

@@ -11,7 +11,7 @@ const SEGMENT_DURATION_MS = 120_000;
 const MAX_DEFERRED_DURATION_MS = 240_000;
 
 export type BufferState = 'off' | 'filling' | 'ready' | 'failed';
-export type RolloverPolicy = 'allowed' | 'deferred' | 'forbidden';
+type RolloverPolicy = 'allowed' | 'deferred' | 'forbidden';
 
 /** The rolling buffer: records one segment after another while a recorder is attached. */
 export class SegmentBuffer {

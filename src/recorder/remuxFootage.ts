@@ -15,7 +15,7 @@ const MAX_MISSING_MS = 2_000;
 
 export type CuttableFootage = Footage & { track: VideoTrack };
 
-export interface RemuxedVideo extends TimeRange {
+interface RemuxedVideo extends TimeRange {
   /** The file, in consecutive parts. */
   parts: Uint8Array[];
   /** It covers the trigger and the time after it, and has no gap but a rollover's. */

@@ -1,7 +1,7 @@
 /** Bounds memory when a failing disk rejects writes to ever new paths for hours. */
 const MAX_PROBLEM_COUNT = 200;
 
-export interface StorageProblem {
+interface StorageProblem {
   /** `damaged`: stored data failed validation and was left in place. `failed`: an operation threw. */
   type: 'damaged' | 'failed';
   /** The key or path. */

@@ -25,7 +25,7 @@ import {
 import type { TripIndex } from './TripIndex';
 import { createSummary, serializeOutline, sumTotals, type TripSummary, type TripTotals } from './TripSummary';
 
-export interface SummaryQuery {
+interface SummaryQuery {
   limit: number;
   offset?: number;
   /** True lists only the trips that have a clip. */

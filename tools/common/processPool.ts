@@ -2,7 +2,7 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { availableParallelism } from 'node:os';
 import { mapConcurrently } from './mapConcurrently';
 
-export type Outcome<Value> = { value: Value } | { errorMessage: string };
+type Outcome<Value> = { value: Value } | { errorMessage: string };
 
 type WorkerMessage<Value> = Outcome<Value> | { doneFraction: number };
 

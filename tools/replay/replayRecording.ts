@@ -15,7 +15,7 @@ const BYTES_PER_MB = 1e6;
 const PROGRESS_STEP_COUNT = 100;
 const STOP_POLL_INTERVAL_MS = 100;
 
-export interface ReplayListener {
+interface ReplayListener {
   onFrame?(frame: DetectionFrame): void;
   /** `doneFraction` is below 1. */
   onProgress?(doneFraction: number): void;

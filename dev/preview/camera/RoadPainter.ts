@@ -6,7 +6,7 @@ import type { Canvas2d } from './Picture';
 const NEAR_PLANE_M = 1;
 
 /** Metres to the right of the camera, above the road, and ahead of the camera. */
-export type RoadPoint = [rightM: number, upM: number, aheadM: number];
+type RoadPoint = [rightM: number, upM: number, aheadM: number];
 
 /** Draws in road coordinates through the camera's pinhole model. */
 export class RoadPainter {

@@ -15,7 +15,7 @@ const SIGN_INTERVAL_SLOTS = 40;
 const SIGN_SLOT = 11;
 const TREE_COLORS = ['#4C7A55', '#5C8A5B', '#3F6D52'];
 
-export interface RoadScene {
+interface RoadScene {
   travelledM: number;
   leadDistanceM: number | null;
 }

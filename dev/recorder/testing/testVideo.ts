@@ -3,7 +3,7 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-export interface TestVideoOptions {
+interface TestVideoOptions {
   durationS?: number;
   frameRateHz?: number;
   size?: string;
@@ -18,7 +18,7 @@ export interface DecodedFrame {
   hash: string;
 }
 
-export interface VideoProbe {
+interface VideoProbe {
   format: { duration: string; tags: { creation_time?: string } };
   streams: { codec_type: string; codec_name: string; side_data_list?: { rotation?: number }[] }[];
 }

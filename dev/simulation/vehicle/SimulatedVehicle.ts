@@ -44,7 +44,7 @@ export interface VehicleControls {
   pitchRateRadps?: number;
 }
 
-export interface VehicleListener {
+interface VehicleListener {
   onMotionSample(sample: MotionSample): void;
   onFix(fix: LocationFix): void;
 }

@@ -1,6 +1,6 @@
 import type { Tone } from '../../devices/Speaker';
 
-export interface AlertRule {
+interface AlertRule {
   /** A higher priority interrupts a lower one; equal priorities play in the order raised. */
   priority: number;
   /** Played before the speech. */

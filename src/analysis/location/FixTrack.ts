@@ -22,7 +22,7 @@ const MAX_JUMP_DURATION_MS = 10_000;
  * - `restarted`: it starts a new track, and the unconfirmed fixes before it were wrong.
  * - `relocated`: it starts a new track, far from a confirmed one.
  */
-export interface TrackUpdate {
+interface TrackUpdate {
   outcome: 'continued' | 'restarted' | 'relocated';
   position: Coordinates;
 }

@@ -11,7 +11,7 @@ const SEARCH_INTERVAL_MS = 20;
 /** Absorbs the rounding of a reading that is exactly at a threshold. */
 const ROUNDING_G = 0.001;
 
-export interface HarshRule {
+interface HarshRule {
   type: HarshType;
   thresholdG: number;
   /** The rule applies above this speed; null for any speed. */

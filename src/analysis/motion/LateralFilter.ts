@@ -29,7 +29,7 @@ const TYPICAL_SPEED_MPS = 15;
 /** At an unknown speed, what a yaw rate explains stays wrong for the whole of a long bend. */
 const BEND_DURATION_S = 30;
 
-export interface LateralEvidence {
+interface LateralEvidence {
   isStationary: boolean;
   /** Forward is positive; null when unknown. */
   velocityMps: number | null;

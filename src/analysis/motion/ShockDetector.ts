@@ -41,7 +41,7 @@ interface Candidate {
 }
 
 /** What the detector needs to know of the phone's orientation. */
-export interface ShockReference {
+interface ShockReference {
   /** The unit vector against gravity. */
   up: Vector3;
 

@@ -1,7 +1,7 @@
 import sources from '../data/advice/sources.json';
 import type { AdviceArticle, Localized } from './AdviceArticle';
 
-export interface AdviceSource {
+interface AdviceSource {
   id: string;
   name: Localized<string>;
   url: string | null;

@@ -5,7 +5,7 @@ import type { Facility } from './Facility';
 
 const MAX_DISTANCE_M = 500;
 
-export interface NearbyFacility {
+interface NearbyFacility {
   facility: Facility;
   distanceM: number;
 }

@@ -1,7 +1,7 @@
 import type { Language } from '../../devices/Speaker';
 import insurers from '../data/insurers.json';
 
-export interface Insurer {
+interface Insurer {
   /** Stored in Settings.insurerId, so it never changes. */
   id: string;
   name: Record<Language, string>;

@@ -11,7 +11,7 @@ export type PhoneNumberRefusal =
   | 'tooShort'
   | 'tooLong';
 
-export type ParsedPhoneNumber =
+type ParsedPhoneNumber =
   | {
       isValid: true;
       /** The form to store and show: ASCII, domestic, with a hyphen wherever the input had a separator. */

@@ -8,7 +8,7 @@ import type { PlatformName } from './Hardware';
 const MAX_WAIT_MS = 30_000;
 const WAIT_STEP_MS = 50;
 
-export interface StartedPhone {
+interface StartedPhone {
   phone: MockPhone;
   devices: Devices;
   advanceBy(durationMs: number): Promise<void>;

@@ -15,7 +15,7 @@ const IMPACT_FORCE_G = 4;
 const RUN_OUT_MS = 13_500;
 const STOP_DURATION_MS = 2_000;
 
-export interface ObservedTrigger extends PlannedTrigger {
+interface ObservedTrigger extends PlannedTrigger {
   /** The camera was on and there was enough space. */
   isClipExpected: boolean;
   /** An impact is detected a moment after it happens; the app then tries to store its event. */

@@ -30,7 +30,7 @@ export interface UpdateOptions {
   minFacilityCount: number;
 }
 
-export interface UpdateSummary {
+interface UpdateSummary {
   importedCount: number;
   keptCount: number;
   rejections: string[];

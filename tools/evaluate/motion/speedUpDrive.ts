@@ -17,7 +17,7 @@ import type { SensorLog } from './runEstimator';
 /** What the accelerometer reads beyond the reference acceleration, averaged over this long, is gravity. */
 const GRAVITY_WINDOW_MS = 4000;
 
-export interface ReferenceDrive extends SensorLog {
+interface ReferenceDrive extends SensorLog {
   reference: ReferenceSample[];
 }
 
