@@ -80,3 +80,27 @@ test('after a drive that ends without a fix, the position is the last one of the
   await Promise.all([drive.store.getState().session!.stop(), devices.clock.advanceBy(2000)]);
   expect(getDistanceM(whereabouts.store.getState().position!, SHIZUOKA)).toBeGreaterThan(450);
 });
+
+describe('a drive that ends without a fix', () => {
+  async function endDriveWithoutFix(speedKmh: number) {
+    const services = createTestServices({ settings: { calibration: { horizonY: 0.5, bonnetY: 1 } } });
+    services.start();
+    const car = new SimulatedDrive(services.devices);
+    await services.drive.requestStart();
+    await car.run([{ durationS: 3 }, { durationS: 10, speedKmh }]);
+    car.hasFixes = false;
+    await car.run([{ durationS: 10 }]);
+    void services.drive.store.getState().session?.stop();
+    return services;
+  }
+
+  test.each([
+    { speedKmh: 60, waitS: 29, expected: true },
+    { speedKmh: 60, waitS: 32, expected: false },
+    { speedKmh: 0, waitS: 2, expected: false },
+  ])('at $speedKmh km/h has isLocked $expected after $waitS s', async ({ speedKmh, waitS, expected }) => {
+    const { devices, whereabouts } = await endDriveWithoutFix(speedKmh);
+    await devices.clock.advanceBy(waitS * 1000);
+    expect(whereabouts.store.getState().isLocked).toBe(expected);
+  });
+});

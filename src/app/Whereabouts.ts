@@ -8,7 +8,7 @@ import type { Region } from '../content/regions/Region';
 import type { Devices } from '../devices/Devices';
 import type { LocationFix } from '../devices/LocationProvider';
 import type { Unsubscribe } from '../devices/Subscription';
-import type { DriveSession } from '../drive/DriveSession';
+import type { DriveState } from '../drive/DriveState';
 import { LOCATION_TIMEOUT_MS, SensorWatchdog } from '../drive/SensorWatchdog';
 import { DEFAULT_SETTINGS } from '../storage/settingsSchema';
 import type { DriveController } from './DriveController';
@@ -42,6 +42,7 @@ export class Whereabouts {
   }));
   /** By name, because each carriageway of a service area is a facility of its own. */
   private readonly dismissedFacilityNames = new Set<string>();
+  private readonly speedLock = new SpeedLock('idle');
   private isStarted = false;
   private stopTracking: Unsubscribe | null = null;
 
@@ -53,8 +54,8 @@ export class Whereabouts {
   start(): Unsubscribe {
     const subscriptions = [
       this.devices.status.isInForeground.subscribe(() => void this.refresh()),
-      this.drive.store.subscribe((_state, previous) => {
-        this.adoptDrivePosition(previous.session);
+      this.drive.store.subscribe((state, previous) => {
+        if (previous.session && !state.session) this.adoptDriveState(previous.session.store.getState());
         void this.refresh();
       }),
     ];
@@ -84,9 +85,9 @@ export class Whereabouts {
     this.store.setState({ nearbyFacility: null });
   }
 
-  /** A drive can end without a fix, and Emergency contacts must not then show where it began. */
-  private adoptDrivePosition(session: DriveSession | null): void {
-    const position = session?.store.getState().position;
+  /** A drive can end in a tunnel: the lock must hold, and Emergency contacts must not show where it began. */
+  private adoptDriveState({ position, isLocked }: DriveState): void {
+    if (isLocked) this.speedLock.lock(this.devices.clock.getTimestampMs());
     if (!position) return;
     this.store.setState({ position });
     this.publishRegion(findRegion(position));
@@ -115,10 +116,9 @@ export class Whereabouts {
       onManoeuvre: ignore,
       onShock: ignore,
     });
-    const speedLock = new SpeedLock('idle');
     const publish = (): void => {
       const timestampMs = clock.getTimestampMs();
-      const isLocked = speedLock.update(estimator.getState(timestampMs), timestampMs);
+      const isLocked = this.speedLock.update(estimator.getState(timestampMs), timestampMs);
       this.publishPosition(estimator.getPosition(timestampMs), isLocked);
     };
     const watchdog = new SensorWatchdog(location, clock, LOCATION_TIMEOUT_MS, (fix, timestampMs) => {

@@ -9,7 +9,7 @@ const calibrationSchema = v.object({
   horizonY: finiteNumber,
   /** 1 when the bonnet is out of view. */
   bonnetY: finiteNumber,
-  /** Where the direction of travel meets the horizon; absent until it has been learnt. */
+  /** Known only for a measured mount, as in replay. A phone is remounted, so each drive learns these anew. */
   headingX: v.optional(finiteNumber),
   cameraHeightM: v.optional(finiteNumber),
 });

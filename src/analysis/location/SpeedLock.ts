@@ -20,6 +20,12 @@ export class SpeedLock {
     this.isLocked = mode === 'drive';
   }
 
+  /** Takes over a lock from a drive that ended at `timestampMs`. */
+  lock(timestampMs: number): void {
+    this.isLocked = true;
+    this.lastFixMs = timestampMs;
+  }
+
   /** Returns true while the controls are locked. */
   update(ego: EgoState, timestampMs: number): boolean {
     this.restStartMs = ego.isStationary ? (this.restStartMs ?? timestampMs) : null;
