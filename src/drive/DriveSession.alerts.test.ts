@@ -15,13 +15,13 @@ test('a lead at 8 m at 40 km/h is warned of by voice', async () => {
   expect(devices.speaker.spokenTexts).toContain('Too close. Keep your distance.');
 });
 
-test('a 25 s spell of close following is spoken three times', async () => {
+test('a 25 s episode of close following is spoken three times', async () => {
   const { car, alerts } = await startTestDrive({ speedKmh: 40 });
   await car.run([{ durationS: 25, leadDistanceM: 8 }]);
   expect(alerts.filter((type) => type === 'closeFollow')).toHaveLength(3);
 });
 
-test('a 25 s spell of close following is one event', async () => {
+test('a 25 s episode of close following is one event', async () => {
   const { car, storage, session, stop } = await startTestDrive({ speedKmh: 40 });
   await car.run([{ durationS: 25, leadDistanceM: 8 }]);
   await stop();

@@ -1,5 +1,5 @@
 import type { EgoState } from '../analysis/motion/EgoState';
-import { RoadAnalyzer } from '../analysis/vision/RoadAnalyzer';
+import { RoadAnalyser } from '../analysis/vision/RoadAnalyser';
 import type { RoadObservation } from '../analysis/vision/RoadObservation';
 import type { CameraSession } from '../devices/Camera';
 import type { DetectionFrame } from '../devices/Detection';
@@ -20,7 +20,7 @@ export class RoadMonitor {
   /** True from a frame timeout until the next frame. */
   isStalled = false;
   private session: CameraSession | null = null;
-  private analyzer: RoadAnalyzer | null = null;
+  private analyser: RoadAnalyser | null = null;
   private frameWidthPx: number | null = null;
   private observation: RoadObservation | null = null;
   private lastFrameMs = 0;
@@ -44,14 +44,14 @@ export class RoadMonitor {
     this.session = session;
     this.lastFrameMs = timestampMs;
     // What was learnt about the mount outlasts a camera restart, unless the screen has turned in between.
-    if (geometry.widthPx !== this.frameWidthPx) this.analyzer = null;
+    if (geometry.widthPx !== this.frameWidthPx) this.analyser = null;
     this.frameWidthPx = geometry.widthPx;
-    this.analyzer ??= new RoadAnalyzer({
+    this.analyser ??= new RoadAnalyser({
       geometry,
       calibration: this.settings[CALIBRATION_KEYS[getOrientation(geometry)]],
       sensitivity: this.settings.followSensitivity,
     });
-    session.setDetectionRequest(this.analyzer.getDetectionRequest(ego, isWarm));
+    session.setDetectionRequest(this.analyser.getDetectionRequest(ego, isWarm));
   }
 
   detach(): void {
@@ -65,12 +65,12 @@ export class RoadMonitor {
     isWarm: boolean,
     timestampMs: number,
   ): RoadObservation | null {
-    if (!this.session || !this.analyzer) return null;
+    if (!this.session || !this.analyser) return null;
     this.isStalled = false;
     this.lastFrameMs = timestampMs;
     this.restartIntervalMs = FRAME_TIMEOUT_MS;
-    this.observation = this.analyzer.addFrame(correctTimestamp(frame, timestampMs), ego);
-    this.session.setDetectionRequest(this.analyzer.getDetectionRequest(ego, isWarm));
+    this.observation = this.analyser.addFrame(correctTimestamp(frame, timestampMs), ego);
+    this.session.setDetectionRequest(this.analyser.getDetectionRequest(ego, isWarm));
     return this.observation;
   }
 

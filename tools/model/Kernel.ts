@@ -1,7 +1,7 @@
 import type { Constant } from './SourceGraph';
 
 /** A convolution's weights as float16 bits, in TFLite's order: output channel, row, column, input channel. */
-export interface Kernel {
+interface Kernel {
   shape: [outputCount: number, rowCount: number, columnCount: number, inputCount: number];
   weights: Uint16Array;
   biases: Uint16Array;

@@ -14,7 +14,7 @@ export class NetworkConverter {
   constructor(
     private readonly source: SourceGraph,
     private readonly graph: TfliteGraph,
-    private readonly normalisedImage: Tensor,
+    private readonly normalizedImage: Tensor,
   ) {}
 
   /** In the source a convolution is three nodes: Pad, Conv2D, and the Add of its biases, given here. */
@@ -25,7 +25,7 @@ export class NetworkConverter {
     const input = this.getOutput(paddedNode.op === 'Pad' ? source.getInput(paddedNode, 0) : paddedNode);
     const kernel = createKernel(source.getConstantInput(node, 1), source.getConstantInput(biasNode, 1), {
       ...selection,
-      ...(input === this.normalisedImage && { inputChannels: RGB_TO_BGR }),
+      ...(input === this.normalizedImage && { inputChannels: RGB_TO_BGR }),
     });
     const weights = graph.addHalfFloats(kernel.weights, kernel.shape);
     const biases = graph.addHalfFloats(kernel.biases);
@@ -46,7 +46,7 @@ export class NetworkConverter {
     const convertInput = (inputIndex: number): Tensor => this.getOutput(source.getInput(node, inputIndex));
     switch (node.op) {
       case 'Placeholder':
-        return this.normalisedImage;
+        return this.normalizedImage;
       case 'Add':
         return source.getInput(node, 0).op === 'Conv2D'
           ? this.convertConvolution(node)
@@ -63,11 +63,11 @@ export class NetworkConverter {
         return graph.poolToHalfSize(this.getOutput(source.getInput(source.getInput(node, 0), 0)));
       case 'ResizeBilinear': {
         const stridePx = SOURCE_INPUT_SIZE_PX / (source.getConstantInput(node, 1).values[0] ?? NaN);
-        const { rowCount, columnCount } = getImageShape(this.normalisedImage);
+        const { rowCount, columnCount } = getImageShape(this.normalizedImage);
         return graph.resize(convertInput(0), rowCount / stridePx, columnCount / stridePx);
       }
       default:
-        throw new Error(`Unsupported op=${node.op} at node=${node.name}.`);
+        throw new Error(`Node ${node.name} uses the operator ${node.op}, which has no conversion.`);
     }
   }
 }

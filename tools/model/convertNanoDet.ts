@@ -30,7 +30,7 @@ const COCO_INDICES = {
 const EDGE_COUNT = 4;
 const BIN_COUNT = 11;
 
-function normaliseImage(graph: TfliteGraph, image: Tensor): Tensor {
+function normalizeImage(graph: TfliteGraph, image: Tensor): Tensor {
   const scaled = graph.multiply(image, graph.addFloats(RGB_STATISTICS.map(({ sigma }) => 255 / sigma)));
   return graph.add(scaled, graph.addFloats(RGB_STATISTICS.map(({ mean, sigma }) => -mean / sigma)));
 }
@@ -66,7 +66,7 @@ function decodeBoxes(graph: TfliteGraph, binLogits: Tensor): Tensor {
 export function convertNanoDet(source: SourceGraph, { widthPx, heightPx }: InputSize): Uint8Array {
   const graph = new TfliteGraph();
   const image = graph.addTensor([1, heightPx, widthPx, CHANNEL_COUNT]);
-  const converter = new NetworkConverter(source, graph, normaliseImage(graph, image));
+  const converter = new NetworkConverter(source, graph, normalizeImage(graph, image));
   const convertHeads = (outputChannels: number[]): Tensor[] =>
     HEAD_NODE_NAMES.map((name) => converter.convertConvolution(source.getNode(name), { outputChannels }));
 

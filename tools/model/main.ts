@@ -1,6 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { runCommand } from '../common/runCommand';
 import { convertNanoDet } from './convertNanoDet';
 import { downloadSourceModel, SOURCE_PACKAGE } from './downloadSourceModel';
 import { parseSizePx } from './InputSize';
@@ -38,7 +39,4 @@ async function regenerateModel(): Promise<void> {
   );
 }
 
-regenerateModel().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+runCommand(regenerateModel);

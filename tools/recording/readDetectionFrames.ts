@@ -1,10 +1,10 @@
-import type { Box, DetectionFrame } from '../../src/devices/Detection';
+import { WHOLE_FRAME } from '../../src/analysis/vision/boxGeometry';
+import type { DetectionFrame } from '../../src/devices/Detection';
 import type { CameraDescription } from './readCameraDescription';
 import { readCsv } from './readCsv';
 import { getRowTimestampMs, sortByTimestamp } from './timestamps';
 
 const BOX_COLUMNS = ['leftPx', 'topPx', 'rightPx', 'bottomPx', 'confidence'] as const;
-const WHOLE_FRAME: Box = { left: 0, top: 0, right: 1, bottom: 1 };
 
 /** Reads `detections.csv`: the frames that have a row, in time order. */
 export function readDetectionFrames(filePath: string, camera: CameraDescription): DetectionFrame[] {

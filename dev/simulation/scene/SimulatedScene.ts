@@ -1,12 +1,10 @@
-import { clipBox, getArea, getIntersectionArea } from '../../../src/analysis/vision/boxGeometry';
+import { clipBox, getArea, getIntersectionArea, WHOLE_FRAME } from '../../../src/analysis/vision/boxGeometry';
 import { getAnalysedArea } from '../../../src/analysis/vision/detector/getAnalysedArea';
 import { clamp } from '../../../src/analysis/statistics';
 import type { Box, CropWindow, Detection, DetectionFrame } from '../../../src/devices/Detection';
 import { createRandom, type Random } from '../createRandom';
 import { projectVehicle, type SceneCamera } from './projectVehicle';
 import type { SceneVehicle } from './SceneVehicle';
-
-const WHOLE_FRAME: Box = { left: 0, top: 0, right: 1, bottom: 1 };
 
 /** The real detector's measured behaviour. */
 const DEFAULT_MISS_RATE = 0.04;
@@ -15,11 +13,11 @@ const CONFIDENCE_SIGMA = 0.03;
 const NEAR_JITTER = { distanceM: 8, sizeSigma: 0.006 };
 const FAR_JITTER = { distanceM: 25, sizeSigma: 0.023 };
 const MIN_BOX_SIZE_PX = 13;
-const MIN_VISIBLE_SHARE = 0.4;
+const MIN_VISIBLE_FRACTION = 0.4;
 
 export interface SceneOptions extends SceneCamera {
   seed: number;
-  /** The share of frames in which a visible vehicle is not detected; 4% by default. */
+  /** The fraction of frames in which a visible vehicle is not detected; 4% by default. */
   missRate?: number;
 }
 
@@ -54,12 +52,12 @@ export class SimulatedScene {
   }
 
   private addJitter({ left, top, right, bottom }: Box, distanceM: number): Box {
-    const farShare = clamp(
+    const farFraction = clamp(
       (distanceM - NEAR_JITTER.distanceM) / (FAR_JITTER.distanceM - NEAR_JITTER.distanceM),
       0,
       1,
     );
-    const sizeSigma = NEAR_JITTER.sizeSigma + farShare * (FAR_JITTER.sizeSigma - NEAR_JITTER.sizeSigma);
+    const sizeSigma = NEAR_JITTER.sizeSigma + farFraction * (FAR_JITTER.sizeSigma - NEAR_JITTER.sizeSigma);
     // Two independent edges make up each dimension's error.
     const drawError = (size: number): number => this.random.drawGaussian((size * sizeSigma) / Math.SQRT2);
     return {
@@ -77,5 +75,5 @@ function isLargeEnough(box: Box, crop: CropWindow | null): boolean {
 
 function isVisible(box: Box, analysedArea: Box, nearerBoxes: Box[]): boolean {
   const hiddenArea = Math.max(0, ...nearerBoxes.map((nearer) => getIntersectionArea(box, nearer)));
-  return getIntersectionArea(box, analysedArea) - hiddenArea >= MIN_VISIBLE_SHARE * getArea(box);
+  return getIntersectionArea(box, analysedArea) - hiddenArea >= MIN_VISIBLE_FRACTION * getArea(box);
 }

@@ -1,6 +1,6 @@
 import type { Coordinates } from '../../devices/LocationProvider';
 
-/** After any event the same type is held off for 3 s, so a shorter break does not end the spell. */
+/** Events of one type are at least 3 s apart, so a shorter break does not end the episode. */
 const HOLD_OFF_MS = 3_000;
 
 export interface CloseFollowEpisode {
@@ -9,11 +9,11 @@ export interface CloseFollowEpisode {
   timestampMs: number;
   speedMps: number | null;
   position: Coordinates | null;
-  /** The shortest gap of the spell, in seconds. */
+  /** The shortest gap of the episode, in seconds. */
   magnitude: number;
 }
 
-/** Merges the frames of one close-following spell into one event, reported when the spell is over. */
+/** Merges the frames of one close-following episode into one event, reported when the episode is over. */
 export class CloseFollowEpisodes {
   private episode: CloseFollowEpisode | null = null;
   private lastCloseMs = 0;

@@ -4,7 +4,7 @@ import { isStopped } from '../vision/isStopped';
 import type { TrackedVehicle } from '../vision/tracking/TrackedVehicle';
 
 const MAX_SPEED_MPS = 1 / KMH_PER_MPS;
-/** The lead has departed when its box shrinks by this share within this time. */
+/** The lead has departed when its box shrinks by this fraction within this time. */
 const MIN_SHRINKAGE = 0.2;
 const SHRINKAGE_WINDOW_S = 2;
 /** The driver has this long to follow. */

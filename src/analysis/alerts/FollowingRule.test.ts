@@ -50,10 +50,10 @@ test('is silent for a lead that is leaving the lane', () => {
 test.each([
   [1.09, true],
   [1.11, false],
-])('a spell continues at a gap of %d s: %s', (gapS, expected) => {
+])('an episode continues at a gap of %d s: %s', (gapS, expected) => {
   expect(follow(createLead(20 * gapS), createEgo(), { rule: createActiveRule() })).toBe(expected);
 });
 
-test('a spell outlasts half a second without the lead', () => {
+test('an episode outlasts half a second without the lead', () => {
   expect(follow(null, createEgo(), { rule: createActiveRule(), durationS: 0.5 })).toBe(true);
 });

@@ -20,11 +20,11 @@ const RANGE_LAG_FACTOR = 1.5;
 const MAX_BRAKING_JITTER = 0.055;
 /** Less than this is coasting, or noise in the estimate. */
 const MIN_BRAKING_MPS2 = 1;
-/** A driver who already brakes at this share of what is needed is stopping, and only has to press on. */
+/** A driver who already brakes at this fraction of what is needed is stopping, and only has to press on. */
 const SUFFICIENT_BRAKING_RATIO = 0.6;
 /** The range shows our braking a second late, so while this much time remains, its first sign is enough. */
-const DOUBTFUL_BRAKING_RATIO = 0.25;
-const MIN_DOUBTFUL_TIME_S = 1.5;
+const LAGGED_BRAKING_RATIO = 0.25;
+const MIN_LAGGED_BRAKING_TIME_S = 1.5;
 
 /** Slower approaches are queueing and parking. */
 const MIN_CLOSING_SPEED_MPS = 2.5;
@@ -52,9 +52,9 @@ function describeApproach(lead: TrackedVehicle, ego: EgoState, visibility: Visib
 function isStoppingShort(lead: TrackedVehicle, ego: EgoState, approach: Approach): boolean {
   const reliefMps2 =
     -(ego.longitudinalAccelMps2 ?? 0) + RANGE_LAG_FACTOR * Math.max(0, lead.accelerationMps2);
-  const hasTime = approach.gapM > MIN_DOUBTFUL_TIME_S * approach.closingSpeedMps;
+  const hasTime = approach.gapM > MIN_LAGGED_BRAKING_TIME_S * approach.closingSpeedMps;
   const ratio =
-    ego.longitudinalAccelMps2 === null && hasTime ? DOUBTFUL_BRAKING_RATIO : SUFFICIENT_BRAKING_RATIO;
+    ego.longitudinalAccelMps2 === null && hasTime ? LAGGED_BRAKING_RATIO : SUFFICIENT_BRAKING_RATIO;
   const leadDecelerationMps2 = approach.leadDecelerationMps2 / RANGE_LAG_FACTOR;
   const requiredMps2 = getRequiredDecelerationMps2({ ...approach, leadDecelerationMps2 });
   return reliefMps2 >= Math.max(MIN_BRAKING_MPS2, ratio * requiredMps2);

@@ -8,9 +8,9 @@ const MAX_LOOKAHEAD_S = 1.5;
 const MAX_OFFSET_M = 1.4;
 /** Parked cars are passed with little to spare, so one that may be parked must overlap us by half. */
 const MAX_PARKED_OFFSET_M = 0.9;
-/** While the mount's heading is in doubt, the limit narrows by this share of the doubt, down to the above. */
-const OFFSET_SIGMA_SHARE = 0.3;
-/** A vehicle that we close on at this share of our own speed may be parked. */
+/** The limit narrows by this fraction of the offset's uncertainty, down to the limit for parked cars. */
+const OFFSET_SIGMA_FRACTION = 0.3;
+/** A vehicle that we close on at this fraction of our own speed may be parked. */
 const PARKED_CLOSING_RATIO = 0.6;
 
 /** True when the vehicle is on our path, and still will be in `lookaheadS`. */
@@ -25,5 +25,5 @@ export function isOnCourse(vehicle: TrackedVehicle, ego: EgoState, lookaheadS: n
   const laterOffsetM = vehicle.offsetM + vehicle.offsetRateMps * Math.min(lookaheadS, MAX_LOOKAHEAD_S);
   const largestOffsetM = Math.max(Math.abs(vehicle.offsetM), Math.abs(laterOffsetM));
   if (largestOffsetM < MAX_PARKED_OFFSET_M) return true;
-  return !mayBeParked && largestOffsetM < MAX_OFFSET_M - OFFSET_SIGMA_SHARE * vehicle.offsetSigmaM;
+  return !mayBeParked && largestOffsetM < MAX_OFFSET_M - OFFSET_SIGMA_FRACTION * vehicle.offsetSigmaM;
 }

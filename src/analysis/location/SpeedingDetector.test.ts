@@ -26,7 +26,7 @@ test.each([
   expect(detectSpeeding(hold(speedKmh, durationS))).toHaveLength(expectedCount);
 });
 
-test('a spell has its onset and its peak speed', () => {
+test('an episode has its onset and its peak speed', () => {
   expect(detectSpeeding([70, ...hold(90, 5), 99, 70])).toMatchObject([
     { type: 'speeding', timestampMs: 1000, magnitude: expect.closeTo(99), speedMps: 25 },
   ]);
@@ -36,7 +36,7 @@ test.each([
   ['a dip that stays over the threshold', hold(82, 3), 1],
   ['a tunnel', hold(null, 90), 1],
   ['a return to the threshold', hold(80, 3), 2],
-])('two spells with %s between them count as %d', (_, between, expectedCount) => {
+])('two episodes with %s between them count as %d', (_, between, expectedCount) => {
   expect(detectSpeeding([...hold(90, 10), ...between, ...hold(90, 10)])).toHaveLength(expectedCount);
 });
 

@@ -8,7 +8,7 @@ const MIN_DURATION_MS = 5000;
 /** Absorbs the rounding of a speed that was converted to m/s and back. */
 const ROUNDING_KMH = 0.01;
 
-/** Reports one manoeuvre for each spell of driving 5 km/h or more over the driver's threshold for 5 s. */
+/** Reports one manoeuvre for each episode of driving 5 km/h or more over the driver's threshold for 5 s. */
 export class SpeedingDetector {
   private episode: Manoeuvre | null = null;
   private isConfirmed = false;
@@ -21,7 +21,7 @@ export class SpeedingDetector {
 
   addSpeed(timestampMs: number, speedMps: number, position: Coordinates | null): void {
     const speedKmh = speedMps * KMH_PER_MPS;
-    // A confirmed spell lasts, through tunnels too, until the speed is back at the threshold itself.
+    // A confirmed episode lasts, through tunnels too, until the speed is back at the threshold itself.
     const isSpeeding = this.isConfirmed
       ? speedKmh > this.thresholdKmh + ROUNDING_KMH
       : speedKmh >= this.thresholdKmh + MARGIN_KMH - ROUNDING_KMH;

@@ -31,7 +31,7 @@ const HORIZON_POSITION = 0.42;
 /** The window moves in steps: a box jitters less when the picture under it stays still. */
 const POSITION_STEP_PX = 32;
 
-function placeWindow(centrePx: number, windowSizePx: number, scaledSizePx: number): number {
+function getWindowStartPx(centrePx: number, windowSizePx: number, scaledSizePx: number): number {
   const startPx = Math.round((centrePx - windowSizePx / 2) / POSITION_STEP_PX) * POSITION_STEP_PX;
   return clamp(startPx, 0, Math.max(0, scaledSizePx - windowSizePx));
 }
@@ -84,8 +84,8 @@ export class CropSelector {
   private createCrop(size: ScaledSize, centreX: number, centreY: number): CropWindow {
     return {
       ...size,
-      leftPx: placeWindow(centreX * size.scaledWidthPx, MODEL_INPUT_WIDTH_PX, size.scaledWidthPx),
-      topPx: placeWindow(centreY * size.scaledHeightPx, MODEL_INPUT_HEIGHT_PX, size.scaledHeightPx),
+      leftPx: getWindowStartPx(centreX * size.scaledWidthPx, MODEL_INPUT_WIDTH_PX, size.scaledWidthPx),
+      topPx: getWindowStartPx(centreY * size.scaledHeightPx, MODEL_INPUT_HEIGHT_PX, size.scaledHeightPx),
     };
   }
 }

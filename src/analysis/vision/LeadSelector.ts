@@ -17,7 +17,7 @@ const MIN_ENTRY_DISTANCE_M = 2.5;
 /** A box below this average is more often a false one than a vehicle. */
 const MIN_CONFIDENCE = 0.35;
 /** A weaker box neither displaces the lead nor draws the crop away from it. */
-const MIN_RIVAL_CONFIDENCE = 0.45;
+const MIN_REPLACEMENT_CONFIDENCE = 0.45;
 /** A lead does not reverse at this speed. The margin grows with our speed, as a size error's effect does. */
 const ONCOMING_SPEED_MPS = 3;
 const ONCOMING_SPEED_RATIO = 1.25;
@@ -56,11 +56,11 @@ export class LeadSelector {
       .filter((track) => this.isInPath(track, path) && !isOncoming(track, ego))
       .sort((a, b) => a.distanceM - b.distanceM);
     const hasLead = this.lead !== null && inPath.includes(this.lead);
-    const contenders = inPath.filter(
-      (track) => !hasLead || track === this.lead || track.confidence >= MIN_RIVAL_CONFIDENCE,
+    const eligibleTracks = inPath.filter(
+      (track) => !hasLead || track === this.lead || track.confidence >= MIN_REPLACEMENT_CONFIDENCE,
     );
-    this.candidate = contenders[0] ?? null;
-    this.lead = contenders.find((track) => track === this.lead || canBecomeLead(track)) ?? null;
+    this.candidate = eligibleTracks[0] ?? null;
+    this.lead = eligibleTracks.find((track) => track === this.lead || canBecomeLead(track)) ?? null;
   }
 
   private isInPath(track: Track, path: PathPredictor): boolean {

@@ -25,8 +25,8 @@ export class PathPredictor {
     const speedMps = Math.max(ego.speedMps ?? ASSUMED_SPEED_MPS, MIN_SPEED_MPS);
     const gain = getSmoothingWeight(elapsedS, YAW_RATE_TIME_CONSTANT_S);
     this.yawRateRadps += gain * ((ego.yawRateRadps ?? 0) - this.yawRateRadps);
-    const bendShare = this.yawRateRadps ** 2 / (this.yawRateRadps ** 2 + STRAIGHT_YAW_RATE_RADPS ** 2);
-    this.curvaturePerM = (-bendShare * this.yawRateRadps) / speedMps;
+    const bendFraction = this.yawRateRadps ** 2 / (this.yawRateRadps ** 2 + STRAIGHT_YAW_RATE_RADPS ** 2);
+    this.curvaturePerM = (-bendFraction * this.yawRateRadps) / speedMps;
     this.arcLengthM = Math.max(MIN_ARC_LENGTH_M, speedMps * ARC_DURATION_S);
   }
 

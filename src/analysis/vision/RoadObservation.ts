@@ -15,12 +15,12 @@ export interface RoadObservation {
   timestampMs: number;
   lead: Lead | null;
   visibility: Visibility;
-  /** True on every frame of a spell under the driver's chosen gap. */
+  /** True on every frame of an episode under the driver's chosen gap. */
   isFollowingTooClose: boolean;
   /** True on every frame on which a collision is imminent. */
   isCollisionImminent: boolean;
   /** True on one frame for each departure that the driver has not reacted to. */
   hasLeadDeparted: boolean;
-  /** True on every frame of a spell under the scored gap of 1.0 s, whatever the sensitivity. */
+  /** True on every frame of an episode under the scored gap of 1.0 s, whatever the sensitivity. */
   isScoredCloseFollow: boolean;
 }

@@ -7,11 +7,11 @@ const NIGHT = { meanLuminance: 0.1, contrast: 0.1 };
 const COVERED = { meanLuminance: 0.05, contrast: 0.01 };
 
 function getVisibility(
-  spells: [image: ImageStatistics | null, durationS: number][],
+  episodes: [image: ImageStatistics | null, durationS: number][],
   detections: Detection[] = [],
 ) {
   const monitor = new VisibilityMonitor();
-  for (const [image, durationS] of spells) {
+  for (const [image, durationS] of episodes) {
     for (let index = 0; index < 5 * durationS; index++) {
       monitor.update({ timestampMs: 0, detections, analysedArea: AREA, image }, 0.2);
     }

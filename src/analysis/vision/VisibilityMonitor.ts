@@ -10,29 +10,29 @@ const BLOCKED_CONTRAST = 0.02;
 const CLEAR_CONFIDENCE = 0.6;
 /** Outlasts a wiper stroke, a bridge's shadow and the exposure's reaction to it. */
 const TIME_CONSTANT_S = 2.5;
-/** The share of recent frames that must show a condition for it to be reported, and to stay reported. */
-const ENTRY_SHARE = 0.7;
-const EXIT_SHARE = 0.3;
+/** The fraction of recent frames that must show a condition for it to be reported, and to stay reported. */
+const ENTRY_FRACTION = 0.7;
+const EXIT_FRACTION = 0.3;
 
 /** Tells when the camera cannot be relied on. */
 export class VisibilityMonitor {
   visibility: Visibility = 'clear';
-  private darkShare = 0;
-  private blockedShare = 0;
+  private darkFraction = 0;
+  private blockedFraction = 0;
 
   update({ image, detections }: DetectionFrame, elapsedS: number): void {
     const hasClearVehicle = detections.some(({ confidence }) => confidence >= CLEAR_CONFIDENCE);
     const isDark = image !== null && image.meanLuminance < DARK_LUMINANCE;
     const isBlocked = image !== null && image.contrast < BLOCKED_CONTRAST && !hasClearVehicle;
     const gain = getSmoothingWeight(elapsedS, TIME_CONSTANT_S);
-    this.darkShare += gain * (Number(isDark) - this.darkShare);
-    this.blockedShare += gain * (Number(isBlocked) - this.blockedShare);
+    this.darkFraction += gain * (Number(isDark) - this.darkFraction);
+    this.blockedFraction += gain * (Number(isBlocked) - this.blockedFraction);
 
-    if (this.blockedShare > this.getThreshold('blocked')) this.visibility = 'blocked';
-    else this.visibility = this.darkShare > this.getThreshold('dark') ? 'dark' : 'clear';
+    if (this.blockedFraction > this.getThreshold('blocked')) this.visibility = 'blocked';
+    else this.visibility = this.darkFraction > this.getThreshold('dark') ? 'dark' : 'clear';
   }
 
   private getThreshold(visibility: Visibility): number {
-    return this.visibility === visibility ? EXIT_SHARE : ENTRY_SHARE;
+    return this.visibility === visibility ? EXIT_FRACTION : ENTRY_FRACTION;
   }
 }

@@ -1,5 +1,7 @@
 import type { Box } from '../../devices/Detection';
 
+export const WHOLE_FRAME: Box = { left: 0, top: 0, right: 1, bottom: 1 };
+
 export function getArea(box: Box): number {
   'worklet';
   return (box.right - box.left) * (box.bottom - box.top);

@@ -15,7 +15,3 @@ export function createCountResult(
     target: { description: String(expectedCount), isMet: count === expectedCount },
   };
 }
-
-export function formatPercent(fraction: number): string {
-  return `${(100 * fraction).toFixed(1)}%`;
-}

@@ -6,7 +6,8 @@ import type { LocationFix } from '../../../src/devices/LocationProvider';
 import type { ReferenceSample } from '../../recording/readGroundTruth';
 import type { Report } from '../../replay/Report';
 import type { Result } from '../Evaluation';
-import { createCountResult, formatPercent, type MetricResult } from './MetricResult';
+import { formatPercent } from '../formatPercent';
+import { createCountResult, type MetricResult } from './MetricResult';
 import { readDrive } from './readDrive';
 import { runEstimator, type EstimatorOutput } from './runEstimator';
 

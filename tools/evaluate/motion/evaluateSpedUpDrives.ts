@@ -1,7 +1,7 @@
 import path from 'node:path';
 import type { Result } from '../Evaluation';
+import { formatPercent } from '../formatPercent';
 import { EVALUATION_MOUNTS } from './evaluationMounts';
-import { formatPercent } from './MetricResult';
 import { readDrive } from './readDrive';
 import { runEstimator } from './runEstimator';
 import { scoreManoeuvres, type ManoeuvreScore } from './scoreManoeuvres';

@@ -1,5 +1,6 @@
 import { getMean, getMedian } from '../../../src/analysis/statistics';
 import type { Result } from '../Evaluation';
+import { formatPercent } from '../formatPercent';
 import type { RecordingRun } from './runRecording';
 import { type LeadScore, mergeLeadScores, scoreLead } from './scoreLead';
 
@@ -16,10 +17,6 @@ function getP90(values: number[]): number {
   return [...values].sort((a, b) => a - b)[Math.ceil(0.9 * values.length) - 1] ?? NaN;
 }
 
-export function formatPercent(fraction: number): string {
-  return Number.isNaN(fraction) ? '-' : `${(100 * fraction).toFixed(1)}%`;
-}
-
 /** Recall and distance error over all the frames of `runs`. */
 export function describeLead(subject: string, runs: RecordingRun[], targets: LeadTargets): Result[] {
   const scoreRuns = (source: 'report' | 'baseline'): LeadScore =>
@@ -27,13 +24,13 @@ export function describeLead(subject: string, runs: RecordingRun[], targets: Lea
   const score = scoreRuns('report');
   const baselineScore = scoreRuns('baseline');
 
-  const describeError = (name: string, summarise: (errors: number[]) => number, limit?: number): Result => ({
+  const describeError = (name: string, summarize: (errors: number[]) => number, limit?: number): Result => ({
     subject,
     metric: `Distance error, ${name}`,
-    measured: formatPercent(summarise(score.errors)),
-    baseline: formatPercent(summarise(baselineScore.errors)),
+    measured: formatPercent(summarize(score.errors)),
+    baseline: formatPercent(summarize(baselineScore.errors)),
     ...(limit && {
-      target: { description: `at most ${formatPercent(limit)}`, isMet: summarise(score.errors) <= limit },
+      target: { description: `at most ${formatPercent(limit)}`, isMet: summarize(score.errors) <= limit },
     }),
   });
 

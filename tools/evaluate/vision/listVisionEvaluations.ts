@@ -1,12 +1,13 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import type { Evaluation, Result } from '../Evaluation';
+import { formatPercent } from '../formatPercent';
 import { describeAlerts } from './describeAlerts';
-import { describeLead, formatPercent, type LeadTargets } from './describeLead';
+import { describeLead, type LeadTargets } from './describeLead';
 import { type RecordingRun, runRecording } from './runRecording';
 
 const CAMERA_FRAME_RATE_HZ = 30;
-const MAX_INFERENCE_SHARE = 0.25;
+const MAX_INFERENCE_FRACTION = 0.25;
 
 const QUEUE_TARGETS: LeadTargets = { maxDistanceM: 60, minRecall: 0.95, maxMedianError: 0.08 };
 /** The van is followed through junction turns, where no path can be predicted. It is reported apart. */
@@ -39,15 +40,15 @@ function describeRecording(run: RecordingRun): Result[] {
 function describeInferences(subject: string, runs: RecordingRun[]): Result[] {
   const inferenceCount = runs.reduce((sum, { report }) => sum + report.leadSamples.length, 0);
   const durationS = runs.reduce((sum, { report }) => sum + report.trip.durationS, 0);
-  const share = inferenceCount / (CAMERA_FRAME_RATE_HZ * durationS);
+  const fraction = inferenceCount / (CAMERA_FRAME_RATE_HZ * durationS);
   return [
     {
       subject,
       metric: "Inferences, share of a 30 fps camera's frames",
-      measured: formatPercent(share),
+      measured: formatPercent(fraction),
       target: {
-        description: `at most ${formatPercent(MAX_INFERENCE_SHARE)}`,
-        isMet: share <= MAX_INFERENCE_SHARE,
+        description: `at most ${formatPercent(MAX_INFERENCE_FRACTION)}`,
+        isMet: fraction <= MAX_INFERENCE_FRACTION,
       },
     },
   ];

@@ -15,12 +15,12 @@ const HILL_LENGTH_M = 100;
 /** Load, fuel and a creeping mount: in each kilometre, about 0.1° of pitch and 1% of height. */
 const HORIZON_VARIANCE_PER_M = (0.1 * RADIANS_PER_DEGREE) ** 2 / 1000;
 const LOG_CAMERA_HEIGHT_VARIANCE_PER_M = 0.01 ** 2 / 1000;
-/** The suspension pitches by about this much, and a box's lower edge is off by this share of its height. */
+/** The suspension pitches by about this much, and a box's lower edge is off by this fraction of its height. */
 const PITCH_SIGMA_RAD = 0.5 * RADIANS_PER_DEGREE;
 const BOTTOM_EDGE_SIGMA = 0.05;
 /** The road's camber and the phone's roll tilt the ground by about this much. */
 const ROLL_SIGMA_RAD = 2.5 * RADIANS_PER_DEGREE;
-/** The share of a visible side that ends up as an error in the distance. */
+/** The fraction of a visible side that ends up as an error in the distance. */
 const SIDE_SIGMA = 0.3;
 /** Those errors persist, so a vehicle is measured again only after this much travel. */
 const SAMPLE_SPACING_M = 15;
@@ -30,8 +30,8 @@ const MAX_DISTANCE_M = 60;
 const MAX_OFFSET_M = 6;
 const MAX_SIDE_RATIO = 0.6;
 const OUTLIER_SIGMAS = 3;
-/** Each outlier loosens the horizon by this share of its size, so that a phone that moved is followed. */
-const OUTLIER_LOOSENING = 0.2;
+/** Each outlier loosens the horizon by this fraction of its size, so that a phone that moved is followed. */
+const OUTLIER_INFLATION = 0.2;
 
 /** From a sports car's dashboard to a lorry's. */
 const MIN_CAMERA_HEIGHT_M = 0.8;
@@ -133,7 +133,7 @@ export class GroundPlaneEstimator {
       SIDE_SIGMA * track.face.sideRatio * flatRoadSlope,
     );
     if (!this.filter.update(jacobian, innovation, sigma, OUTLIER_SIGMAS)) {
-      this.filter.addVariance(HORIZON, (OUTLIER_LOOSENING * innovation) ** 2);
+      this.filter.addVariance(HORIZON, (OUTLIER_INFLATION * innovation) ** 2);
     }
   }
 }

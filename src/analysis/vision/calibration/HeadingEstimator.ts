@@ -18,9 +18,9 @@ const VOTE_SPACING_M = 15;
 /** A vehicle that keeps its lane still drifts sideways by this much, and by this much more each second. */
 const DRIFT_SIGMA_M = 0.3;
 const DRIFT_SIGMA_MPS = 0.15;
-/** An error in its distance shifts it along the line of sight, by this share of its offset. */
+/** An error in its distance shifts it along the line of sight, by this fraction of its offset. */
 const OFFSET_SIGMA = 0.2;
-/** Its distance must change by this much, and by this share, to give a direction. */
+/** Its distance must change by this much, and by this fraction, to give a direction. */
 const MIN_BASELINE_M = 6;
 const MIN_BASELINE_RATIO = 0.25;
 /** A lead that stays ahead for this much travel is being followed, about this far off our centre line. */

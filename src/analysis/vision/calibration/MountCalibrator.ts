@@ -82,7 +82,7 @@ export class MountCalibrator {
   addEgoState(ego: EgoState): void {
     const gravityHorizonRad = getGravityHorizonRad(ego);
     if (ego.isMountDisturbed) {
-      this.forgetOrientation(this.groundPlane.horizonRad, UNKNOWN_SIGMA_RAD);
+      this.resetOrientation(this.groundPlane.horizonRad, UNKNOWN_SIGMA_RAD);
       this.hasUsedGravity = false;
     } else if (gravityHorizonRad !== null && !this.hasUsedGravity) {
       this.hasUsedGravity = true;
@@ -115,10 +115,10 @@ export class MountCalibrator {
   /** The uncertainty spans the old horizon too, so that the first vehicle decides between the two. */
   private adoptHorizon(horizonRad: number): void {
     const changeRad = Math.abs(horizonRad - this.groundPlane.horizonRad);
-    this.forgetOrientation(horizonRad, Math.max(GRAVITY_SIGMA_RAD, changeRad / 2));
+    this.resetOrientation(horizonRad, Math.max(GRAVITY_SIGMA_RAD, changeRad / 2));
   }
 
-  private forgetOrientation(horizonRad: number, horizonSigmaRad: number): void {
+  private resetOrientation(horizonRad: number, horizonSigmaRad: number): void {
     this.groundPlane.resetHorizon(horizonRad, horizonSigmaRad);
     this.heading.reset(this.heading.headingRad, AIMED_SIGMA_RAD);
     this.bonnetY = 1;

@@ -52,8 +52,8 @@ function mergeCandidates(best: Detection, members: Detection[]): Detection {
     box.right += weight * member.box.right;
     box.bottom += weight * member.box.bottom;
   }
-  const rival = members.find((member) => member.vehicleClass !== best.vehicleClass);
-  const support = rival ? (1 - best.confidence) * (rival.confidence - MIN_SCORE) : 0;
+  const otherClassMember = members.find((member) => member.vehicleClass !== best.vehicleClass);
+  const support = otherClassMember ? (1 - best.confidence) * (otherClassMember.confidence - MIN_SCORE) : 0;
   return { box, vehicleClass: best.vehicleClass, confidence: best.confidence + support };
 }
 

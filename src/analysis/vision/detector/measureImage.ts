@@ -4,8 +4,8 @@ import { CHANNEL_COUNT, MODEL_INPUT_WIDTH_PX } from './modelShape';
 
 /** About 400 samples, which give the mean to 5% of the contrast. */
 const SAMPLE_STEP_PX = 12;
-/** The share of the rows that lie above the horizon in any crop. */
-const UPPER_SHARE = 0.3;
+/** The fraction of the rows that lie above the horizon in any crop. */
+const UPPER_FRACTION = 0.3;
 
 export function measureImage(modelInput: Float32Array, crop: CropWindow): ImageStatistics {
   'worklet';
@@ -26,7 +26,7 @@ export function measureImage(modelInput: Float32Array, crop: CropWindow): ImageS
       sum += luminance;
       squaredSum += luminance * luminance;
     }
-    if (y <= UPPER_SHARE * heightPx) upperMean = sum / sampleCount;
+    if (y <= UPPER_FRACTION * heightPx) upperMean = sum / sampleCount;
   }
   const variance = squaredSum / sampleCount - (sum / sampleCount) ** 2;
   return { meanLuminance: upperMean, contrast: Math.sqrt(Math.max(0, variance)) };

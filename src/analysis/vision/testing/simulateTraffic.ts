@@ -11,7 +11,7 @@ import { type Calibration, DEFAULT_SETTINGS, type FollowSensitivity } from '../.
 import { EgoEstimator } from '../../motion/EgoEstimator';
 import { KMH_PER_MPS } from '../../units';
 import { isFrameDue } from '../detector/isFrameDue';
-import { RoadAnalyzer } from '../RoadAnalyzer';
+import { RoadAnalyser } from '../RoadAnalyser';
 import type { RoadObservation } from '../RoadObservation';
 
 const FRAME_PERIOD_MS = 100;
@@ -64,7 +64,7 @@ export interface Traffic {
   isWarm?: boolean;
 }
 
-export interface TrafficResult {
+interface TrafficResult {
   observations: RoadObservation[];
   requests: DetectionRequest[];
   /** The time at which each alert starts. */
@@ -99,11 +99,11 @@ export function simulateTraffic(traffic: Traffic): TrafficResult {
     },
   );
   const scene = new SimulatedScene({ geometry, seed, ...traffic.scene });
-  const analyzer = new RoadAnalyzer({ geometry, calibration, sensitivity });
+  const analyser = new RoadAnalyser({ geometry, calibration, sensitivity });
 
   const observations: RoadObservation[] = [];
   const requests: DetectionRequest[] = [];
-  let request = analyzer.getDetectionRequest(ego.getState(0), isWarm);
+  let request = analyser.getDetectionRequest(ego.getState(0), isWarm);
   for (let timestampMs = 0; timestampMs < traffic.durationS * 1000; timestampMs += FRAME_PERIOD_MS) {
     const moment = { timeS: timestampMs / 1000, travelledM: vehicle.distanceM, speedMps: vehicle.speedMps };
     if (isFrameDue(timestampMs, observations.at(-1)?.timestampMs ?? -Infinity, request.intervalMs)) {
@@ -111,8 +111,8 @@ export function simulateTraffic(traffic: Traffic): TrafficResult {
       traffic.editFrame?.(frame);
       const egoState = ego.getState(timestampMs);
       requests.push(request);
-      observations.push(analyzer.addFrame(frame, egoState));
-      request = analyzer.getDetectionRequest(egoState, isWarm);
+      observations.push(analyser.addFrame(frame, egoState));
+      request = analyser.getDetectionRequest(egoState, isWarm);
     }
     vehicle.advance(FRAME_PERIOD_MS, traffic.drive?.(moment));
   }
@@ -127,6 +127,6 @@ export function simulateTraffic(traffic: Traffic): TrafficResult {
     collisionTimesS,
     departureTimesS,
     alertTimesS: [...followingTimesS, ...collisionTimesS, ...departureTimesS],
-    calibration: analyzer.getCalibration(),
+    calibration: analyser.getCalibration(),
   };
 }

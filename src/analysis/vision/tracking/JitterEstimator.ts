@@ -25,9 +25,9 @@ export class JitterEstimator {
   addDistance(distanceM: number, elapsedS: number): void {
     const logChange = Math.log(distanceM) - this.lastLogDistance;
     if (this.lastStep) {
-      const share = this.lastStep.elapsedS / (this.lastStep.elapsedS + elapsedS);
-      const residual = (1 - share) * this.lastStep.logChange - share * logChange;
-      const variance = Math.min(MAX_JITTER ** 2, residual ** 2 / (1 + share ** 2 + (1 - share) ** 2));
+      const fraction = this.lastStep.elapsedS / (this.lastStep.elapsedS + elapsedS);
+      const residual = (1 - fraction) * this.lastStep.logChange - fraction * logChange;
+      const variance = Math.min(MAX_JITTER ** 2, residual ** 2 / (1 + fraction ** 2 + (1 - fraction) ** 2));
       this.variance += (variance - this.variance) / Math.min(++this.sampleCount, AVERAGED_SAMPLE_COUNT);
     }
     this.lastLogDistance += logChange;

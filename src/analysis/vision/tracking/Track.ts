@@ -16,7 +16,7 @@ const CONFIDENCE_SIGHTING_COUNT = 5;
 const RELIABLE_UNSEEN_S = 0.45;
 /** The detector often misses the covering vehicle in a frame or two. */
 const OCCLUSION_MEMORY_S = 0.4;
-/** The share of the latest movement in the box's velocity, which only guides matching. */
+/** The fraction of the latest movement in the box's velocity, which only guides matching. */
 const BOX_VELOCITY_GAIN = 0.5;
 
 /** One vehicle followed from frame to frame. */

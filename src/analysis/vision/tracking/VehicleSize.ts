@@ -61,10 +61,10 @@ export class VehicleSize {
   /** The true distance over the nominal distance. */
   get scale(): number {
     const deviation = clamp(this.deviation, -MAX_DEVIATION_SIGMAS, MAX_DEVIATION_SIGMAS);
-    const keiShare = Math.max(
+    const keiFraction = Math.max(
       0,
       1 - Math.abs(this.aspectRatio - KEI_SHAPE.aspectRatio) / KEI_SHAPE.halfRange,
     );
-    return Math.exp(this.classLogScale + keiShare * KEI_SHAPE.logScale + this.sigma * deviation);
+    return Math.exp(this.classLogScale + keiFraction * KEI_SHAPE.logScale + this.sigma * deviation);
   }
 }

@@ -1,18 +1,18 @@
 import type { Box } from '../../../devices/Detection';
 import { getArea, getIntersectionArea, getIntersectionOverUnion } from '../boxGeometry';
 
-/** Between frames a box moves by less than this share of its size, and its size changes by under 40%. */
+/** Between frames a box moves by less than this fraction of its size, and its size changes by under 40%. */
 const MAX_SHIFT_X = 0.8;
 const MAX_SHIFT_Y = 1;
 const MAX_LOG_GROWTH = 0.35;
 /** A lorry's load is in its box in one frame and not in the next, so height counts for less than width. */
 const HEIGHT_WEIGHT = 0.25;
-/** Two boxes whose sides together differ by less than this share of the width outline the same vehicle. */
+/** Two boxes whose sides together differ by less than this fraction of the width outline the same vehicle. */
 const SAME_OUTLINE_MAX_SHIFT = 0.3;
 /** Two boxes that overlap this much are the same vehicle. */
 const DUPLICATE_MIN_IOU = 0.5;
 /** A vehicle would hide a smaller one that fills this much of its box. */
-const SEEN_THROUGH_MIN_SHARE = 0.3;
+const SEEN_THROUGH_MIN_FRACTION = 0.3;
 
 /** Under 1 when the two boxes can be the same vehicle. */
 export function getMatchCost(predicted: Box, seen: Box): number {
@@ -37,7 +37,7 @@ export function isSameOutline(a: Box, b: Box): boolean {
 export function isDisplacedBy(unseen: Box, seen: Box): boolean {
   const isSeenThrough =
     getArea(seen) < getArea(unseen) &&
-    getIntersectionArea(seen, unseen) > SEEN_THROUGH_MIN_SHARE * getArea(unseen);
+    getIntersectionArea(seen, unseen) > SEEN_THROUGH_MIN_FRACTION * getArea(unseen);
   return (
     isSeenThrough || isSameOutline(seen, unseen) || getIntersectionOverUnion(seen, unseen) > DUPLICATE_MIN_IOU
   );

@@ -15,10 +15,10 @@ const HORIZON_SIGMAS = 2;
 /** The model merges smaller vehicles with their neighbours, so they are left to the narrowest view. */
 const MIN_WIDE_VIEW_SIZE_PX = 18;
 const WIDE_VIEW_PIXEL_SLOPE = 1.1 / MAX_SCALED_FOCAL_LENGTH_PX;
-/** Neighbouring boxes overlap by less than this share of a width through their jitter alone. */
-const OCCLUDED_WIDTH_SHARE = 0.12;
-/** A nearer vehicle meets the road lower in the picture, by this share of the hidden one's height or more. */
-const OCCLUDER_BOTTOM_SHARE = 0.1;
+/** Neighbouring boxes overlap by less than this fraction of a width through their jitter alone. */
+const OCCLUDED_WIDTH_FRACTION = 0.12;
+/** A nearer vehicle meets the road lower in the picture, by this fraction of the hidden one's height or more. */
+const OCCLUDER_BOTTOM_FRACTION = 0.1;
 const OCCLUDER_MIN_CONFIDENCE = 0.4;
 
 function hasArea({ box, confidence }: Detection): boolean {
@@ -32,10 +32,10 @@ function isOccludedBy(box: Box, { box: other, confidence }: Detection): boolean 
   const otherCentreX = (other.left + other.right) / 2;
   return (
     confidence >= OCCLUDER_MIN_CONFIDENCE &&
-    overlap > OCCLUDED_WIDTH_SHARE * (box.right - box.left) &&
+    overlap > OCCLUDED_WIDTH_FRACTION * (box.right - box.left) &&
     (otherCentreX < box.left || otherCentreX > box.right) &&
     other.top < box.bottom &&
-    other.bottom > box.bottom + OCCLUDER_BOTTOM_SHARE * (box.bottom - box.top)
+    other.bottom > box.bottom + OCCLUDER_BOTTOM_FRACTION * (box.bottom - box.top)
   );
 }
 

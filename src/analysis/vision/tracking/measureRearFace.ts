@@ -30,12 +30,12 @@ export interface RearFace {
   bearing: number;
   /** Height over width; null when an edge is cut. */
   aspectRatio: number | null;
-  /** The width of the visible side as a share of the face's width. */
+  /** The width of the visible side as a fraction of the face's width. */
   sideRatio: number;
 }
 
 /** What earlier frames lead us to expect of the face. */
-export interface ExpectedFace {
+interface ExpectedFace {
   aspectRatio: number;
   nominalDistanceM: number;
 }

@@ -41,7 +41,7 @@ describe('the following warning', () => {
     );
   });
 
-  test('is one spell for a minute of close following', () => {
+  test('is one episode for a minute of close following', () => {
     const { followingTimesS } = simulateTraffic({
       speedKmh: 60,
       durationS: 60,

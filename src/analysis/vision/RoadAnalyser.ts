@@ -18,14 +18,14 @@ import { VisibilityMonitor } from './VisibilityMonitor';
 /** After a longer pause, or a jump of the clock, nothing is known of the vehicles seen before. */
 const MAX_FRAME_GAP_S = 1.5;
 
-export interface RoadAnalyzerOptions {
+interface RoadAnalyserOptions {
   geometry: CameraGeometry;
   calibration: Calibration | null;
   sensitivity: FollowSensitivity;
 }
 
 /** Turns detections into the lead's distance and the vehicle alerts, and directs the detector. */
-export class RoadAnalyzer {
+export class RoadAnalyser {
   private readonly geometry: CameraGeometry;
   private readonly sensitivity: FollowSensitivity;
   private readonly calibrator: MountCalibrator;
@@ -38,7 +38,7 @@ export class RoadAnalyzer {
   private lastObservation: RoadObservation | null = null;
   private frameCount = 0;
 
-  constructor({ geometry, calibration, sensitivity }: RoadAnalyzerOptions) {
+  constructor({ geometry, calibration, sensitivity }: RoadAnalyserOptions) {
     this.geometry = geometry;
     this.calibrator = new MountCalibrator(geometry, calibration);
     this.cropSelector = new CropSelector(geometry);

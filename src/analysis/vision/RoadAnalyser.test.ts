@@ -4,7 +4,7 @@ import { createEgo } from '../alerts/testing/createRuleInputs';
 import type { EgoState } from '../motion/EgoState';
 import { getAnalysedArea } from './detector/getAnalysedArea';
 import { getScaledSizes } from './getScaledSizes';
-import { RoadAnalyzer } from './RoadAnalyzer';
+import { RoadAnalyser } from './RoadAnalyser';
 import { placeCar } from './testing/placeVehicles';
 import {
   LANDSCAPE,
@@ -14,12 +14,12 @@ import {
   type Traffic,
 } from './testing/simulateTraffic';
 
-const createAnalyzer = (calibration = LEARNT_CALIBRATION) =>
-  new RoadAnalyzer({ geometry: PORTRAIT, calibration, sensitivity: 'mid' });
+const createAnalyser = (calibration = LEARNT_CALIBRATION) =>
+  new RoadAnalyser({ geometry: PORTRAIT, calibration, sensitivity: 'mid' });
 
 /** Feeds 10 Hz frames of the whole picture, and returns the last observation. */
 function addFrames(
-  analyzer: RoadAnalyzer,
+  analyser: RoadAnalyser,
   startMs: number,
   frameCount: number,
   ego: EgoState,
@@ -27,7 +27,7 @@ function addFrames(
 ) {
   const scene = new SimulatedScene({ geometry: PORTRAIT, seed: 1, missRate: 0 });
   return Array.from({ length: frameCount }, (_, index) =>
-    analyzer.addFrame(scene.render(startMs + 100 * index, vehicles, null), ego),
+    analyser.addFrame(scene.render(startMs + 100 * index, vehicles, null), ego),
   ).at(-1)!;
 }
 
@@ -78,55 +78,55 @@ describe('gravity', () => {
 
   test('aims the first crop when the mount check was skipped', () => {
     const { top, bottom } = getAnalysedArea(
-      createAnalyzer(null).getDetectionRequest(TILTED_DOWN, false).crop,
+      createAnalyser(null).getDetectionRequest(TILTED_DOWN, false).crop,
     );
     expect((top + bottom) / 2).toBeCloseTo(TILTED_HORIZON_Y, 0.8);
   });
 
   test('replaces a stored horizon that no vehicle confirms', () => {
-    const analyzer = createAnalyzer();
-    addFrames(analyzer, 0, 40, TILTED_DOWN, []);
-    expect(analyzer.getCalibration().horizonY).toBeCloseTo(TILTED_HORIZON_Y);
+    const analyser = createAnalyser();
+    addFrames(analyser, 0, 40, TILTED_DOWN, []);
+    expect(analyser.getCalibration().horizonY).toBeCloseTo(TILTED_HORIZON_Y);
   });
 
   test('leaves a stored horizon that a vehicle confirms', () => {
-    const analyzer = createAnalyzer();
-    addFrames(analyzer, 0, 40, TILTED_DOWN);
-    expect(analyzer.getCalibration().horizonY).toBeCloseTo(0.5, 1);
+    const analyser = createAnalyser();
+    addFrames(analyser, 0, 40, TILTED_DOWN);
+    expect(analyser.getCalibration().horizonY).toBeCloseTo(0.5, 1);
   });
 });
 
 describe('a disturbed mount', () => {
-  const createDisturbedAnalyzer = () => {
-    const analyzer = createAnalyzer();
-    addFrames(analyzer, 0, 10, createEgo());
-    return { analyzer, observation: addFrames(analyzer, 1000, 1, createEgo({ isMountDisturbed: true })) };
+  const createDisturbedAnalyser = () => {
+    const analyser = createAnalyser();
+    addFrames(analyser, 0, 10, createEgo());
+    return { analyser, observation: addFrames(analyser, 1000, 1, createEgo({ isMountDisturbed: true })) };
   };
 
   test('gives no lead and no alert', () => {
-    expect(createDisturbedAnalyzer().observation).toMatchObject({ lead: null, isFollowingTooClose: false });
+    expect(createDisturbedAnalyser().observation).toMatchObject({ lead: null, isFollowingTooClose: false });
   });
 
   test('warns again once it has settled', () => {
-    expect(addFrames(createDisturbedAnalyzer().analyzer, 1100, 10, createEgo()).isFollowingTooClose).toBe(
+    expect(addFrames(createDisturbedAnalyser().analyser, 1100, 10, createEgo()).isFollowingTooClose).toBe(
       true,
     );
   });
 });
 
 test('carries no warning over a pause of the camera', () => {
-  const analyzer = createAnalyzer();
-  addFrames(analyzer, 0, 10, createEgo());
-  expect(addFrames(analyzer, 5000, 1, createEgo(), [])).toMatchObject({
+  const analyser = createAnalyser();
+  addFrames(analyser, 0, 10, createEgo());
+  expect(addFrames(analyser, 5000, 1, createEgo(), [])).toMatchObject({
     lead: null,
     isFollowingTooClose: false,
   });
 });
 
 test('ignores a frame that is older than the last', () => {
-  const analyzer = createAnalyzer();
-  const observation = addFrames(analyzer, 0, 10, createEgo());
-  expect(addFrames(analyzer, 500, 1, createEgo(), [])).toEqual(observation);
+  const analyser = createAnalyser();
+  const observation = addFrames(analyser, 0, 10, createEgo());
+  expect(addFrames(analyser, 500, 1, createEgo(), [])).toEqual(observation);
 });
 
 describe('after any frames', () => {
@@ -148,29 +148,29 @@ describe('after any frames', () => {
     }),
     { maxLength: 30, size: 'max' },
   );
-  const checkAnalyzer = (check: (analyzer: RoadAnalyzer) => void) =>
+  const checkAnalyser = (check: (analyser: RoadAnalyser) => void) =>
     fc.assert(
       fc.property(frames, (randomFrames) => {
-        const analyzer = createAnalyzer();
-        randomFrames.forEach((frame) => analyzer.addFrame(frame, createEgo()));
-        check(analyzer);
+        const analyser = createAnalyser();
+        randomFrames.forEach((frame) => analyser.addFrame(frame, createEgo()));
+        check(analyser);
       }),
       { seed: 1, numRuns: 60 },
     );
 
   test('the crop and the calibration are finite', () => {
-    checkAnalyzer((analyzer) => {
+    checkAnalyser((analyser) => {
       const values = Object.values({
-        ...analyzer.getDetectionRequest(createEgo(), false).crop,
-        ...analyzer.getCalibration(),
+        ...analyser.getDetectionRequest(createEgo(), false).crop,
+        ...analyser.getCalibration(),
       });
       expect(values.every(Number.isFinite)).toBe(true);
     });
   });
 
   test('a close lead still warns', () => {
-    checkAnalyzer((analyzer) =>
-      expect(addFrames(analyzer, 10_000, 20, createEgo()).isFollowingTooClose).toBe(true),
+    checkAnalyser((analyser) =>
+      expect(addFrames(analyser, 10_000, 20, createEgo()).isFollowingTooClose).toBe(true),
     );
   });
 });

@@ -1,0 +1,3 @@
+export function formatPercent(fraction: number): string {
+  return Number.isNaN(fraction) ? '-' : `${(100 * fraction).toFixed(1)}%`;
+}
