@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { Animated, Modal, PanResponder, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { clamp } from '../analysis/statistics';
 import { commonMessages } from '../i18n/messages/commonMessages';
 import { useMessages } from '../i18n/useMessages';
 import { useIsScreenActive } from '../navigation/ScreenContext';
@@ -43,7 +44,7 @@ export function BottomSheet({ children, isVisible = true, onClose }: BottomSheet
     const reopen = (): void => createTiming(progress, 1, DURATION_MS.fade).start();
     return PanResponder.create({
       onStartShouldSetPanResponder: () => true,
-      onPanResponderMove: (_, { dy }) => progress.setValue(Math.min(1, Math.max(0, 1 - dy / TRAVEL_DP))),
+      onPanResponderMove: (_, { dy }) => progress.setValue(clamp(1 - dy / TRAVEL_DP, 0, 1)),
       onPanResponderRelease: (_, { dy }) => {
         reopen();
         if (dy > DRAG_TO_CLOSE_DP) onClose();

@@ -1,3 +1,4 @@
+import { getPosition } from '../storage/getPosition';
 import { RECORD_ID_PATTERN, type Clip } from '../storage/recordSchemas';
 import { BUFFER_DIRECTORY } from '../storage/storageLayout';
 import { BufferDirectory, type Segment } from './BufferDirectory';
@@ -59,12 +60,12 @@ function findMissedImpacts(
   if (isStorageLow(files) || storage.clips.hasDamagedClip(tripId)) return [];
   const bufferStartEpochMs = segments[0]?.startEpochMs ?? Infinity;
   const windows = clips.map(getClipWindow);
-  return storage.trips.getEvents(tripId).flatMap(({ type, t, lat, lon }) => {
-    const epochMs = Date.parse(t);
+  return storage.trips.getEvents(tripId).flatMap((event) => {
+    const epochMs = Date.parse(event.t);
     const hasClip = windows.some(
       (window) => window.triggerEpochMs <= epochMs && epochMs <= window.endEpochMs,
     );
-    if (type !== 'impact' || hasClip || epochMs < bufferStartEpochMs) return [];
-    return createSavingClip(tripId, 'impact', epochMs, lat === null || lon === null ? null : { lat, lon });
+    if (event.type !== 'impact' || hasClip || epochMs < bufferStartEpochMs) return [];
+    return createSavingClip(tripId, 'impact', epochMs, getPosition(event));
   });
 }

@@ -4,7 +4,8 @@ import { useServices } from '../../app/ServicesContext';
 import type { CameraGeometry } from '../../devices/Camera';
 import { createStyles } from '../../theme/createStyles';
 import { RADIUS } from '../../theme/metrics';
-import { type FrameLayout, type Framing, getFrameLayout, type Size } from './getFrameLayout';
+import type { Size } from '../trip/geometry';
+import { type FrameLayout, type Framing, getFrameLayout } from './getFrameLayout';
 
 interface CameraViewProps {
   /** Null while the camera is closed. */

@@ -1,9 +1,5 @@
 import type { CameraGeometry } from '../../devices/Camera';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '../trip/geometry';
 
 /** Where the whole camera frame lies, in the coordinates of the view that clips it. */
 export interface FrameLayout extends Size {

@@ -42,7 +42,3 @@ export function createAreaPath(points: Point[], baselineY: number): string {
   const [first] = points;
   return first ? `${createLinePath(points)}V${baselineY}H${first.x}Z` : '';
 }
-
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}

@@ -1,5 +1,5 @@
+import { clamp } from '../../analysis/statistics';
 import type { Clip } from '../../storage/recordSchemas';
-import { clamp } from './geometry';
 
 export interface ClipTiming {
   startEpochMs: number;

@@ -1,16 +1,13 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useServices } from '../../app/ServicesContext';
 import { BottomSheet } from '../../components/BottomSheet';
-import { Icon } from '../../components/Icon';
+import { InlineConfirmation } from '../../components/InlineConfirmation';
 import { InlineError } from '../../components/InlineError';
-import { Text } from '../../components/Text';
 import { ButtonBar } from '../../components/trip/ButtonBar';
 import { hasVideo } from '../../components/trip/getClipStatus';
-import { useAnnouncement } from '../../components/useAnnouncement';
 import { clipMessages } from '../../i18n/messages/clipMessages';
 import { useMessages } from '../../i18n/useMessages';
 import { SPACING } from '../../theme/metrics';
@@ -41,7 +38,9 @@ export function ClipActions({ recording }: { recording: ClipRecording }): ReactE
   };
   return (
     <>
-      {exportStatus === 'saved' && <Confirmation message={messages.exported} />}
+      {exportStatus === 'saved' && (
+        <InlineConfirmation message={messages.exported} color="accent" style={styles.outcome} />
+      )}
       {exportStatus === 'failed' && <InlineError message={messages.exportFailed} style={styles.outcome} />}
       {exportStatus === 'permissionDenied' && (
         <InlineError message={messages.exportDenied} action={settingsAction} style={styles.outcome} />
@@ -71,20 +70,6 @@ export function ClipActions({ recording }: { recording: ClipRecording }): ReactE
   );
 }
 
-function Confirmation({ message }: { message: string }): ReactElement {
-  useAnnouncement(message);
-  return (
-    <View style={[styles.outcome, styles.confirmation]}>
-      <Icon icon={CircleCheck} color="accent" size={20} />
-      <Text variant="callout" color="accent" style={styles.confirmationText}>
-        {message}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   outcome: { paddingHorizontal: SPACING.screenMargin, paddingTop: SPACING.md },
-  confirmation: { flexDirection: 'row', gap: SPACING.sm },
-  confirmationText: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import { type ReactElement, useRef } from 'react';
 import { type AccessibilityActionEvent, type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { clamp } from '../../analysis/statistics';
 import { Text } from '../../components/Text';
-import { clamp } from '../../components/trip/geometry';
 import { clipMessages } from '../../i18n/messages/clipMessages';
 import { useMessages } from '../../i18n/useMessages';
 import { ForceTrace, THUMB_RADIUS_DP } from './ForceTrace';

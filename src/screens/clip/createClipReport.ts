@@ -1,6 +1,5 @@
 import { DateTime } from 'luxon';
 import { hasVideo } from '../../components/trip/getClipStatus';
-import { getPosition } from '../../components/trip/getPosition';
 import { formatCoordinates } from '../../components/trip/map/formatCoordinates';
 import { findRegion } from '../../content/regions/findRegion';
 import type { Coordinates } from '../../devices/LocationProvider';
@@ -8,6 +7,7 @@ import type { Language } from '../../devices/Speaker';
 import { formatDate, formatTimeWithSeconds } from '../../i18n/dateFormatters';
 import { clipMessages } from '../../i18n/messages/clipMessages';
 import { tripMessages } from '../../i18n/messages/tripMessages';
+import { getPosition } from '../../storage/getPosition';
 import { findPeakForceG, findReading } from './findReading';
 import { formatPlaybackTime } from './formatPlaybackTime';
 import type { ClipRecording } from './readClipRecording';

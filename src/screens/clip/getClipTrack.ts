@@ -1,4 +1,4 @@
-import { getPosition } from '../../components/trip/getPosition';
+import { getPosition } from '../../storage/getPosition';
 import { locateVehicle } from './locateVehicle';
 import type { ClipRecording, TrackPoint } from './readClipRecording';
 

@@ -1,5 +1,6 @@
+import { clamp } from '../../analysis/statistics';
 import { BUTTON_BAR_HEIGHT_DP } from '../../components/trip/ButtonBar';
-import { clamp, type Insets, type Size } from '../../components/trip/geometry';
+import type { Insets, Size } from '../../components/trip/geometry';
 import { SIZE, SPACING } from '../../theme/metrics';
 
 const VIDEO_HEIGHT_PER_WIDTH = 9 / 16;

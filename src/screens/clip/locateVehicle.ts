@@ -1,5 +1,5 @@
 import { getBearingDeg, getDistanceM } from '../../analysis/location/geodesy';
-import { clamp } from '../../components/trip/geometry';
+import { clamp } from '../../analysis/statistics';
 import type { Coordinates } from '../../devices/LocationProvider';
 import type { TrackPoint } from './readClipRecording';
 

@@ -1,10 +1,9 @@
 import { type RefObject, useEffect, useRef, useState } from 'react';
+import { clamp } from '../../analysis/statistics';
 import { useServices } from '../../app/ServicesContext';
-import { clamp } from '../../components/trip/geometry';
 import { hasVideo } from '../../components/trip/getClipStatus';
-import { useObservableValue } from '../../components/useObservableValue';
+import { useIsScreenVisible } from '../../components/useIsScreenVisible';
 import type { VideoPlayerHandle, VideoPlayerProps } from '../../devices/NativeViews';
-import { useIsScreenActive } from '../../navigation/ScreenContext';
 import type { ClipRecording } from './readClipRecording';
 
 export interface Playback {
@@ -22,9 +21,8 @@ export interface Playback {
 
 /** The one playhead that the video, the readouts, the trace and the map follow. It plays on opening. */
 export function usePlayback({ clip, status, durationMs, nearestTriggerMs }: ClipRecording): Playback {
-  const { devices, storage } = useServices();
-  const isScreenActive = useIsScreenActive();
-  const isInForeground = useObservableValue(devices.status.isInForeground);
+  const { storage } = useServices();
+  const isVisible = useIsScreenVisible();
   const player = useRef<VideoPlayerHandle>(null);
   const [positionMs, setPositionMs] = useState(hasVideo(status) ? 0 : nearestTriggerMs);
   const [isPaused, setIsPaused] = useState(false);
@@ -34,7 +32,7 @@ export function usePlayback({ clip, status, durationMs, nearestTriggerMs }: Clip
   const isPlayable = hasVideo(status) && !hasError;
   const hasEnded = positionMs >= durationMs;
   const isPlaying = isPlayable && !isPaused && !hasEnded;
-  const isVideoRunning = isPlaying && !isScrubbing && isScreenActive && isInForeground;
+  const isVideoRunning = isPlaying && !isScrubbing && isVisible;
 
   useEffect(() => {
     if (fileOffsetMs > 0) player.current?.seek(fileOffsetMs);

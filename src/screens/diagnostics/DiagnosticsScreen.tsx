@@ -8,11 +8,10 @@ import { Button } from '../../components/Button';
 import { Group } from '../../components/Group';
 import { InlineError } from '../../components/InlineError';
 import { Text } from '../../components/Text';
-import { useObservableValue } from '../../components/useObservableValue';
+import { useIsScreenVisible } from '../../components/useIsScreenVisible';
 import { Announcer } from '../../drive/Announcer';
 import { diagnosticsMessages } from '../../i18n/messages/diagnosticsMessages';
 import { useMessages } from '../../i18n/useMessages';
-import { useIsScreenActive } from '../../navigation/ScreenContext';
 import { SPACING } from '../../theme/metrics';
 import { MenuPage } from '../menu/MenuPage';
 import { CameraReadings } from './CameraReadings';
@@ -25,12 +24,8 @@ import { TestClipSheet } from './TestClipSheet';
 function useDiagnosticsSession(): DiagnosticsSession {
   const { devices, storage } = useServices();
   const [session] = useState(() => new DiagnosticsSession(devices, storage));
-  const isScreenActive = useIsScreenActive();
-  const isInForeground = useObservableValue(devices.status.isInForeground);
-  useEffect(
-    () => (isScreenActive && isInForeground ? session.start() : undefined),
-    [session, isScreenActive, isInForeground],
-  );
+  const isVisible = useIsScreenVisible();
+  useEffect(() => (isVisible ? session.start() : undefined), [session, isVisible]);
   return session;
 }
 

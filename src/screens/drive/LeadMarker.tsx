@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { FrameLayout, Size } from '../../components/camera/getFrameLayout';
+import type { FrameLayout } from '../../components/camera/getFrameLayout';
+import type { Size } from '../../components/trip/geometry';
 import type { ColorToken } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
 import { RADIUS, SPACING } from '../../theme/metrics';

@@ -2,24 +2,22 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useServices } from '../../app/ServicesContext';
 import { Notice } from '../../components/Notice';
-import { useObservableValue } from '../../components/useObservableValue';
+import { useIsScreenVisible } from '../../components/useIsScreenVisible';
 import { homeMessages } from '../../i18n/messages/homeMessages';
 import { useMessages } from '../../i18n/useMessages';
-import { useIsScreenActive } from '../../navigation/ScreenContext';
 
 /** A drive starts without the camera, so Home says beforehand what it will lack. */
 export function CameraNotice(): ReactElement | null {
   const { devices, navigation } = useServices();
   const messages = useMessages(homeMessages).cameraNotice;
-  const isActive = useIsScreenActive();
-  const isInForeground = useObservableValue(devices.status.isInForeground);
+  const isVisible = useIsScreenVisible();
   const [isDenied, setIsDenied] = useState(false);
 
   useEffect(() => {
-    if (!isActive || !isInForeground) return;
+    if (!isVisible) return;
     // Android reports a refusal as `undetermined`.
     void devices.permissions.check('camera').then((state) => setIsDenied(state !== 'granted'));
-  }, [devices, isActive, isInForeground]);
+  }, [devices, isVisible]);
 
   if (!isDenied) return null;
   return (

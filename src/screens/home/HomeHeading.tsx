@@ -8,14 +8,13 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { InlineError } from '../../components/InlineError';
 import { Text } from '../../components/Text';
-import { useObservableValue } from '../../components/useObservableValue';
+import { useIsScreenVisible } from '../../components/useIsScreenVisible';
 import type { Region } from '../../content/regions/Region';
 import { getSlogan } from '../../content/slogans/getSlogan';
 import { formatLongDay } from '../../i18n/dateFormatters';
 import { homeMessages } from '../../i18n/messages/homeMessages';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useMessages } from '../../i18n/useMessages';
-import { useIsScreenActive } from '../../navigation/ScreenContext';
 import { SPACING } from '../../theme/metrics';
 import { SloganBlock } from './SloganBlock';
 
@@ -45,10 +44,9 @@ export function HomeHeading({ widthDp }: { widthDp: number }): ReactElement {
   const [hasSpeechFailed, setHasSpeechFailed] = useState(false);
   const slogan = region && getSlogan(region.code);
 
-  const isActive = useIsScreenActive();
   // Also renders the date again when the app returns on another day.
-  const isShown = useObservableValue(devices.status.isInForeground) && isActive;
-  useEffect(() => (isShown ? slogans.speakOnceRegionIsKnown() : undefined), [isShown, slogans]);
+  const isVisible = useIsScreenVisible();
+  useEffect(() => (isVisible ? slogans.speakOnceRegionIsKnown() : undefined), [isVisible, slogans]);
 
   async function replaySlogan(): Promise<void> {
     setHasSpeechFailed(!(await slogans.speak()));

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Line } from 'react-native-svg';
-import type { FrameLayout, Size } from '../../components/camera/getFrameLayout';
+import type { FrameLayout } from '../../components/camera/getFrameLayout';
+import type { Size } from '../../components/trip/geometry';
 import { mountCheckMessages } from '../../i18n/messages/mountCheckMessages';
 import { useMessages } from '../../i18n/useMessages';
 import type { Calibration } from '../../storage/settingsSchema';

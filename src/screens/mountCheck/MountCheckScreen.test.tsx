@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SimulatedDrive } from '../../../dev/simulation/SimulatedDrive';
 import type { TestOptions } from '../../testing/createTestServices';
 import { renderApp } from '../../testing/renderApp';
+import { press } from '../../testing/userActions';
 
 /** In this view the portrait frame is 640 dp high. */
 const VIEW = { width: 360, height: 400 };
@@ -13,10 +14,6 @@ async function openMountCheck(options?: TestOptions) {
   return services;
 }
 
-function pressButton(name: string) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
-
 function dragLine(name: string, distanceDp: number) {
   const line = screen.getByRole('adjustable', { name });
   fireEvent(line, 'responderGrant', { nativeEvent: { pageY: 300 } });
@@ -26,14 +23,14 @@ function dragLine(name: string, distanceDp: number) {
 test('Done saves the dragged horizon as a fraction of the frame height', async () => {
   const { storage } = await openMountCheck();
   dragLine('Horizon', 64);
-  await pressButton('Done');
+  await press('Done');
   expect(storage.settings.getState().calibration).toEqual({ horizonY: 0.6, bonnetY: 1 });
 });
 
 test('the bonnet stays below the horizon', async () => {
   const { storage } = await openMountCheck();
   dragLine('Bonnet not in view', -1000);
-  await pressButton('Done');
+  await press('Done');
   const { horizonY, bonnetY } = storage.settings.getState().calibration!;
   expect(bonnetY).toBeGreaterThan(horizonY);
 });
@@ -44,13 +41,13 @@ test('the horizon starts where gravity puts it', async () => {
   await act(async () => {
     for (const timestampMs of [0, 500]) devices.motion.emit({ timestampMs, accelMps2: up, gyroRadps: null });
   });
-  await pressButton('Done');
+  await press('Done');
   expect(storage.settings.getState().calibration?.horizonY).toBeCloseTo(0.567, 3);
 });
 
 test('Skip starts the drive and leaves the mount uncalibrated', async () => {
   const { storage, navigation } = await openMountCheck();
-  await pressButton('Skip');
+  await press('Skip');
   expect(navigation.getState().stack).toEqual([{ name: 'drive' }]);
   expect(storage.settings.getState().calibration).toBeNull();
 });
@@ -58,7 +55,7 @@ test('Skip starts the drive and leaves the mount uncalibrated', async () => {
 test('the camera passes to the drive without an interruption', async () => {
   const { devices, drive } = await openMountCheck();
   new SimulatedDrive(devices);
-  await pressButton('Done');
+  await press('Done');
   await act(() => devices.clock.advanceBy(200));
   expect(drive.store.getState().session?.store.getState().cameraGeometry).not.toBeNull();
 });
@@ -68,14 +65,14 @@ test('a camera that fails to start can be retried', async () => {
     arrange: ({ devices }) => (devices.camera.openError = new Error('In use.')),
   });
   devices.camera.openError = null;
-  await pressButton('Try again');
+  await press('Try again');
   expect(devices.camera.isOpen).toBe(true);
 });
 
 test('a failed save is shown and does not start the drive', async () => {
   const { devices, drive } = await openMountCheck();
   devices.keyValues.writeError = new Error('No space left on the device.');
-  await pressButton('Done');
+  await press('Done');
   expect(screen.getByText(/could not be saved/)).toBeTruthy();
   expect(drive.store.getState().session).toBeNull();
 });

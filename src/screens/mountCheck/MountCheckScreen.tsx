@@ -1,7 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { clamp } from '../../analysis/statistics';
 import { RADIANS_PER_DEGREE } from '../../analysis/units';
+import { convertAngleToY } from '../../analysis/vision/calibration/Mount';
 import { useServices } from '../../app/ServicesContext';
 import { Button } from '../../components/Button';
 import { useControlLayout } from '../../components/camera/useControlLayout';
@@ -43,7 +45,7 @@ export function MountCheckScreen({ next }: { next: 'drive' | 'back' }): ReactEle
   const key = CALIBRATION_KEYS[geometry ? getOrientation(geometry) : 'portrait'];
   const calibration =
     geometry &&
-    (edits[key] ?? storage.settings.getState()[key] ?? guessCalibration(geometry, tilt?.pitchDeg ?? 0));
+    (edits[key] ?? storage.settings.getState()[key] ?? estimateCalibration(geometry, tilt?.pitchDeg ?? 0));
 
   async function leave(): Promise<void> {
     setIsLeaving(true);
@@ -120,10 +122,9 @@ export function MountCheckScreen({ next }: { next: 'drive' | 'back' }): ReactEle
 }
 
 /** Until the driver drags a line, the horizon is where gravity says it is, and the bonnet is out of view. */
-function guessCalibration(geometry: CameraGeometry, pitchDeg: number): Calibration {
-  const horizonPx =
-    geometry.principalPointYPx + geometry.focalLengthPx * Math.tan(pitchDeg * RADIANS_PER_DEGREE);
-  return { horizonY: Math.min(0.8, Math.max(0.2, horizonPx / geometry.heightPx)), bonnetY: 1 };
+function estimateCalibration(geometry: CameraGeometry, pitchDeg: number): Calibration {
+  const horizonY = convertAngleToY(pitchDeg * RADIANS_PER_DEGREE, geometry);
+  return { horizonY: clamp(horizonY, 0.2, 0.8), bonnetY: 1 };
 }
 
 const styles = StyleSheet.create({

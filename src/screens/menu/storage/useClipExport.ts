@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../../app/ServicesContext';
+import { hasVideo } from '../../../components/trip/getClipStatus';
 import type { Storage } from '../../../storage/openStorage';
 
 export interface ExportProgress {
@@ -19,7 +20,7 @@ interface ClipExport {
 
 /** Clips that were kept as a whole segment can share one file, which is exported once. */
 function listVideoPaths(storage: Storage): string[] {
-  const clips = storage.clips.listAll().filter(({ state }) => state === 'saved' || state === 'partial');
+  const clips = storage.clips.listAll().filter(({ state }) => hasVideo(state));
   return [...new Set(clips.map(({ filePath }) => filePath))];
 }
 

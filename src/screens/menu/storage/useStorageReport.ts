@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../../../app/ServicesContext';
-import { useObservableValue } from '../../../components/useObservableValue';
-import { useIsScreenActive } from '../../../navigation/ScreenContext';
+import { useIsScreenVisible } from '../../../components/useIsScreenVisible';
 import type { Storage, StorageUsage } from '../../../storage/openStorage';
 
 interface StorageReport {
@@ -18,15 +17,14 @@ function readReport(storage: Storage): StorageReport {
 
 /** Reads again on each return to the screen or the app, and never while covered, as during a drive. */
 export function useStorageReport(): StorageReport {
-  const { devices, storage } = useServices();
-  const isActive = useIsScreenActive();
-  const isInForeground = useObservableValue(devices.status.isInForeground);
+  const { storage } = useServices();
+  const isVisible = useIsScreenVisible();
   const [report, setReport] = useState(() => readReport(storage));
   useEffect(() => {
-    if (!isActive || !isInForeground) return;
+    if (!isVisible) return;
     const refreshReport = (): void => setReport(readReport(storage));
     refreshReport();
     return storage.revision.subscribe(refreshReport);
-  }, [isActive, isInForeground, storage]);
+  }, [isVisible, storage]);
   return report;
 }

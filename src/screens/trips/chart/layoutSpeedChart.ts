@@ -1,4 +1,5 @@
-import { clamp, type Point, type Size } from '../../../components/trip/geometry';
+import { clamp } from '../../../analysis/statistics';
+import type { Point, Size } from '../../../components/trip/geometry';
 import type { RoutePoint } from '../../../storage/recordSchemas';
 import type { TimeRange } from '../readTrip';
 

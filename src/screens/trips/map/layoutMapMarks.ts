@@ -1,4 +1,5 @@
-import { clamp, getDistanceDp, type Point } from '../../../components/trip/geometry';
+import { clamp } from '../../../analysis/statistics';
+import { getDistanceDp, type Point } from '../../../components/trip/geometry';
 import type { MapFrame } from '../../../components/trip/map/MapContent';
 import { PIN_SPACING_DP, separatePins } from '../../../components/trip/map/separatePins';
 import type { Coordinates } from '../../../devices/LocationProvider';

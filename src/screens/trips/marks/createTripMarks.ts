@@ -1,4 +1,4 @@
-import { getPosition } from '../../../components/trip/getPosition';
+import { getPosition } from '../../../storage/getPosition';
 import type { Clip, DrivingEvent, Interruption } from '../../../storage/recordSchemas';
 import type { TripMark } from './TripMark';
 

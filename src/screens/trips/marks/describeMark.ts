@@ -1,3 +1,4 @@
+import { hasVideo } from '../../../components/trip/getClipStatus';
 import { getClipTiming } from '../../../components/trip/getClipTiming';
 import type { Language } from '../../../devices/Speaker';
 import { formatTimeWithSeconds } from '../../../i18n/dateFormatters';
@@ -39,7 +40,7 @@ export function describeMark(mark: TripMark, language: Language): MarkDescriptio
       };
     }
     case 'clip': {
-      const hasLength = mark.clip.state === 'saved' || mark.clip.state === 'partial';
+      const hasLength = hasVideo(mark.clip.state);
       const length = formatDuration(getClipTiming(mark.clip).durationMs / 1000, language);
       return { title, subtitle: hasLength ? `${time} · ${length}` : time, value: null };
     }
