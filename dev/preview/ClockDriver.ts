@@ -3,6 +3,8 @@ import type { VirtualClock } from '../fakes/VirtualClock';
 const TICK_INTERVAL_MS = 20;
 /** A suspended tab does not catch up with all the time that it missed. */
 const MAX_TICK_DURATION_MS = 1000;
+/** Well under the interval between recorded frames, so that a recording never ends before its last is encoded. */
+const SKIP_STEP_MS = 200;
 
 /** Moves a virtual clock in real time, and can skip ahead. */
 export class ClockDriver {
@@ -10,7 +12,7 @@ export class ClockDriver {
   /** The clock must not be advanced by two callers at once. */
   private queue = Promise.resolve();
 
-  /** A skip awaits `waitForDevices` after each second, so that work on other threads keeps up. */
+  /** A skip awaits `waitForDevices` after each step, so that work on other threads keeps up. */
   constructor(
     private readonly clock: VirtualClock,
     private readonly waitForDevices: () => Promise<void>,
@@ -30,8 +32,8 @@ export class ClockDriver {
   skip(durationMs: number): Promise<void> {
     return this.enqueue(async () => {
       this.isSkipping = true;
-      for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= MAX_TICK_DURATION_MS) {
-        await this.clock.advanceBy(Math.min(remainingMs, MAX_TICK_DURATION_MS));
+      for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= SKIP_STEP_MS) {
+        await this.clock.advanceBy(Math.min(remainingMs, SKIP_STEP_MS));
         await this.waitForDevices();
       }
     });

@@ -62,7 +62,8 @@ export class LiveFootage implements PacketSource {
       ...size,
       framerate,
       bitrate: BITRATE_BPS,
-      latencyMode: 'realtime',
+      // `realtime` lets the encoder drop frames, which would leave gaps in a clip.
+      latencyMode: 'quality',
     });
   }
 
