@@ -1,7 +1,7 @@
 import { getSlogan } from '../content/slogans/getSlogan';
 import type { Devices } from '../devices/Devices';
 import type { Unsubscribe } from '../devices/Subscription';
-import type { Whereabouts } from './Whereabouts';
+import type { LocationMonitor } from './LocationMonitor';
 
 /**
  * Speaks the region's slogan once for each launch. Home is covered during a drive, and a drive's first
@@ -12,7 +12,7 @@ export class SloganSpeaker {
 
   constructor(
     private readonly devices: Devices,
-    private readonly whereabouts: Whereabouts,
+    private readonly locationMonitor: LocationMonitor,
   ) {}
 
   /** Call while Home is shown, so that the driver sees the slogan that is spoken. */
@@ -21,12 +21,12 @@ export class SloganSpeaker {
       if (!this.hasSpoken) void this.speak();
     };
     speakOnce();
-    return this.whereabouts.store.subscribe(speakOnce);
+    return this.locationMonitor.store.subscribe(speakOnce);
   }
 
   /** Resolves to false when the phone cannot speak Japanese. */
   async speak(): Promise<boolean> {
-    const { region } = this.whereabouts.store.getState();
+    const { region } = this.locationMonitor.store.getState();
     const slogan = region && getSlogan(region.code);
     if (!slogan) return true;
     this.hasSpoken = true;

@@ -3,9 +3,9 @@ import type { Unsubscribe } from '../devices/Subscription';
 import { createNavigation, type Navigation } from '../navigation/createNavigation';
 import { openStorage, type Storage } from '../storage/openStorage';
 import { DriveController } from './DriveController';
+import { LocationMonitor } from './LocationMonitor';
 import { Recovery } from './Recovery';
 import { SloganSpeaker } from './SloganSpeaker';
-import { Whereabouts } from './Whereabouts';
 
 /** The state and logic of one running app. Screens reach it through `useServices`. */
 export interface Services {
@@ -14,7 +14,7 @@ export interface Services {
   navigation: Navigation;
   recovery: Recovery;
   drive: DriveController;
-  whereabouts: Whereabouts;
+  locationMonitor: LocationMonitor;
   slogans: SloganSpeaker;
   /** Runs recovery and begins to follow the position. Returns the function that stops it. */
   start(): Unsubscribe;
@@ -26,13 +26,13 @@ export function createServices(devices: Devices): Services {
   const navigation = createNavigation();
   const recovery = new Recovery(devices, storage, navigation);
   const drive = new DriveController(devices, storage, navigation, recovery);
-  const whereabouts = new Whereabouts(devices, drive);
-  const slogans = new SloganSpeaker(devices, whereabouts);
+  const locationMonitor = new LocationMonitor(devices, drive);
+  const slogans = new SloganSpeaker(devices, locationMonitor);
 
   function start(): Unsubscribe {
     void recovery.run();
-    return whereabouts.start();
+    return locationMonitor.start();
   }
 
-  return { devices, storage, navigation, recovery, drive, whereabouts, slogans, start };
+  return { devices, storage, navigation, recovery, drive, locationMonitor, slogans, start };
 }

@@ -13,10 +13,10 @@ import { useStackEntries } from './useStackEntries';
 
 /** From the bottom up: the tabs (or the first launch), the stack, and the speed lock. */
 export function Navigator(): ReactElement {
-  const { devices, navigation, storage, whereabouts } = useServices();
+  const { devices, navigation, storage, locationMonitor } = useServices();
   const { scheme, colors } = useTheme();
   const stack = useStore(navigation, (state) => state.stack);
-  const isMoving = useStore(whereabouts.store, (state) => state.isLocked);
+  const isMoving = useStore(locationMonitor.store, (state) => state.isLocked);
   const { entries, removeClosedEntry } = useStackEntries(stack);
   const [isOnboarding, setIsOnboarding] = useState(() => !storage.settings.getState().safetyAccepted);
 

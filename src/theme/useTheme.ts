@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { useColorScheme } from 'react-native';
 import { COLORS, type Colors, type ColorScheme } from './colors';
 
-export interface Theme {
+interface Theme {
   scheme: ColorScheme;
   colors: Colors;
 }

@@ -32,8 +32,8 @@ export function createUserActions(page: Page): UserActions {
       await page.mouse.up();
     },
     async scroll(distanceDp) {
-      const [centerX, centerY] = await page.evaluate(() => [innerWidth / 2, innerHeight / 2] as const);
-      await page.mouse.move(centerX, centerY);
+      const [centreX, centreY] = await page.evaluate(() => [innerWidth / 2, innerHeight / 2] as const);
+      await page.mouse.move(centreX, centreY);
       await page.mouse.wheel(0, distanceDp);
     },
   };

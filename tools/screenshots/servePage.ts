@@ -6,7 +6,7 @@ const LARGE_TEXT_ALIASES = [
   { find: /^react-native$/, replacement: path.join(__dirname, 'page/largeTextRenderer.tsx') },
 ];
 
-export interface PageServer {
+interface PageServer {
   url: string;
   close(): Promise<void>;
 }

@@ -42,8 +42,8 @@ export const diagnosticsMessages = defineMessages(
     clip: {
       title: 'Test clip',
       recording: 'Recording for 6 seconds…',
-      failed: (cause: string) => `The test clip could not be recorded.\n${cause}`,
-      unplayable: (cause: string) => `The test clip could not be played.\n${cause}`,
+      getRecordingError: (cause: string) => `The test clip could not be recorded.\n${cause}`,
+      getPlaybackError: (cause: string) => `The test clip could not be played.\n${cause}`,
       format: 'Video',
       frameRate: 'Recorded frame rate',
       segmentGap: 'Gap between segments',
@@ -94,8 +94,8 @@ export const diagnosticsMessages = defineMessages(
     clip: {
       title: 'テスト録画',
       recording: '6秒間録画しています…',
-      failed: (cause) => `テスト録画ができませんでした。\n${cause}`,
-      unplayable: (cause) => `テスト映像を再生できませんでした。\n${cause}`,
+      getRecordingError: (cause) => `テスト録画ができませんでした。\n${cause}`,
+      getPlaybackError: (cause) => `テスト映像を再生できませんでした。\n${cause}`,
       format: '映像',
       frameRate: '録画フレームレート',
       segmentGap: '録画の切れ目',

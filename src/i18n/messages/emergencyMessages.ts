@@ -13,7 +13,7 @@ export const emergencyMessages = defineMessages(
       failed: (time: string) => `Impact at ${time}. No clip could be saved`,
     },
     callingPauses: 'Calling pauses recording.',
-    getDialerError: (number: string) => `This phone cannot make calls. Dial ${number} from another phone.`,
+    getDiallerError: (number: string) => `This phone cannot make calls. Dial ${number} from another phone.`,
     readToDispatcher: 'Read this to the dispatcher',
     getLastKnownLabel: (time: string) => `Last known location, at ${time}`,
     getRegionName: (name: string) => (/^(Hokkaido|Tokyo)$/.test(name) ? name : `${name} Prefecture`),
@@ -41,7 +41,7 @@ export const emergencyMessages = defineMessages(
       failed: (time: string) => `${time} 衝撃を検知（映像なし）`,
     },
     callingPauses: '通話中は録画を一時停止します。',
-    getDialerError: (number: string) =>
+    getDiallerError: (number: string) =>
       `この端末では発信できません。\nほかの電話から${number}にかけてください。`,
     readToDispatcher: '通報時に伝える現在地',
     getLastKnownLabel: (time: string) => `最後に確認した位置（${time}）`,

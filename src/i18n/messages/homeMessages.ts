@@ -4,7 +4,7 @@ export const homeMessages = defineMessages(
   {
     slogan: {
       caption: 'Traffic safety slogan',
-      issuedBy: (issuer: string) => issuer,
+      getIssuerLabel: (issuer: string) => issuer,
       play: 'Play the slogan',
       speechFailed: 'The slogan could not be spoken. Add a Japanese voice in your phone’s settings.',
     },
@@ -26,13 +26,13 @@ export const homeMessages = defineMessages(
     },
     recovery: {
       title: 'Last drive interrupted',
-      tripsKept: (count: number) =>
+      getTripsKeptMessage: (count: number) =>
         count === 1
           ? 'The app was closed while driving. The trip was saved up to that point.'
           : `The app was closed while driving. ${count} trips were saved up to that point.`,
-      clipsKept: (count: number) =>
+      getClipsKeptMessage: (count: number) =>
         count === 1 ? '1 clip was recovered.' : `${count} clips were recovered.`,
-      clipsLost: (count: number) =>
+      getClipsLostMessage: (count: number) =>
         count === 1 ? '1 clip could not be recovered.' : `${count} clips could not be recovered.`,
       action: 'View trip',
       failedTitle: 'Last drive not saved yet',
@@ -43,7 +43,7 @@ export const homeMessages = defineMessages(
   {
     slogan: {
       caption: '交通安全スローガン',
-      issuedBy: (issuer) => `発表：${issuer}`,
+      getIssuerLabel: (issuer) => `発表：${issuer}`,
       play: 'スローガンを再生',
       speechFailed: '読み上げできませんでした。端末の設定で日本語の音声を追加してください。',
     },
@@ -65,12 +65,12 @@ export const homeMessages = defineMessages(
     },
     recovery: {
       title: '前回の運転が中断されました',
-      tripsKept: (count) =>
+      getTripsKeptMessage: (count) =>
         count === 1
           ? '運転中にアプリが終了したため、そこまでの記録を保存しました。'
           : `運転中にアプリが終了したため、${count}件の記録を途中まで保存しました。`,
-      clipsKept: (count) => `映像${count}件を復元しました。`,
-      clipsLost: (count) => `映像${count}件は復元できませんでした。`,
+      getClipsKeptMessage: (count) => `映像${count}件を復元しました。`,
+      getClipsLostMessage: (count) => `映像${count}件は復元できませんでした。`,
       action: '記録を見る',
       failedTitle: '前回の運転が未保存です',
       failedMessage: 'データは削除されていません。空き容量を確保し、アプリを開き直してください。',

@@ -2,7 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const permissionMessages = defineMessages(
   {
-    step: (stepNumber: number, stepCount: number) => `Step ${stepNumber} of ${stepCount}`,
+    getStepLabel: (stepNumber: number, stepCount: number) => `Step ${stepNumber} of ${stepCount}`,
     continue: 'Continue',
     skip: 'Skip',
     openSettings: 'Open settings',
@@ -59,7 +59,7 @@ export const permissionMessages = defineMessages(
     },
   },
   {
-    step: (stepNumber, stepCount) => `ステップ ${stepNumber} / ${stepCount}`,
+    getStepLabel: (stepNumber, stepCount) => `ステップ ${stepNumber} / ${stepCount}`,
     continue: '続ける',
     skip: 'スキップ',
     openSettings: '設定を開く',

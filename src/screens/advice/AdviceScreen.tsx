@@ -34,7 +34,7 @@ export function AdviceScreen(): ReactElement {
 
   function announceResults(): void {
     AccessibilityInfo.announceForAccessibility(
-      articles.length === 0 ? messages.noResults : messages.resultCount(articles.length),
+      articles.length === 0 ? messages.noResults : messages.getResultCount(articles.length),
     );
   }
 
@@ -47,7 +47,7 @@ export function AdviceScreen(): ReactElement {
         title={messages.noResults}
         message={
           hasMatchElsewhere
-            ? messages.matchesElsewhere(messages.categories[category])
+            ? messages.getOtherMatchesHint(messages.categories[category])
             : messages.noResultsHint
         }
         action={

@@ -22,7 +22,11 @@ export function ArticleListItem({ text, stepNumber }: ArticleListItemProps): Rea
   const messages = useMessages(adviceMessages);
   const isWarning = stepNumber === undefined;
   return (
-    <View accessible aria-label={isWarning ? text : messages.step(stepNumber, text)} style={styles.item}>
+    <View
+      accessible
+      aria-label={isWarning ? text : messages.getStepLabel(stepNumber, text)}
+      style={styles.item}
+    >
       <View style={[styles.marker, isWarning && styles.warningMarker]}>
         {isWarning ? (
           <Icon icon={X} color="danger" size={16} strokeWidth={3} />

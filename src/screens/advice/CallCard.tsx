@@ -53,7 +53,7 @@ export function CallCard({ call: { contact, reason } }: { call: ArticleCall }): 
   return (
     <>
       <Touchable
-        aria-label={messages.call(messages.contacts[contact], number, reason[language])}
+        aria-label={messages.getCallLabel(messages.contacts[contact], number, reason[language])}
         onPress={() => openUrl(createTelUrl(number))}
         style={styles.card}
       >
@@ -62,7 +62,7 @@ export function CallCard({ call: { contact, reason } }: { call: ArticleCall }): 
           <Icon icon={Phone} color={isEmergency ? 'onDanger' : 'onAccent'} size={22} />
         </View>
       </Touchable>
-      {hasFailed && <InlineError message={messages.dialFailed(number)} />}
+      {hasFailed && <InlineError message={messages.getDiallerError(number)} />}
     </>
   );
 }

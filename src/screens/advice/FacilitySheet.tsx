@@ -54,7 +54,7 @@ export function FacilitySheet({ facility, distanceM, onClose }: FacilitySheetPro
             {name}
           </Text>
           <Text variant="callout" color="textSecondary">
-            {messages.facilityTypes[facility.type]} · {messages.facilityDistance(roundedDistanceM)}
+            {messages.facilityTypes[facility.type]} · {messages.getFacilityDistance(roundedDistanceM)}
           </Text>
         </View>
         {isLandscape && <Button variant="secondary" size="compact" label={notNow} onPress={onClose} />}

@@ -38,7 +38,9 @@ export function DiagnosticsScreen(): ReactElement {
 
   const footer = (
     <>
-      {testClip.status === 'failed' && <InlineError message={messages.clip.failed(testClip.cause)} />}
+      {testClip.status === 'failed' && (
+        <InlineError message={messages.clip.getRecordingError(testClip.cause)} />
+      )}
       {testClip.status === 'recording' && (
         <Text variant="callout" color="textSecondary" align="center" role="status">
           {messages.clip.recording}

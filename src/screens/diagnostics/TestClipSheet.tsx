@@ -29,7 +29,7 @@ export function TestClipSheet({ clip, onClose }: { clip: TestClip; onClose(): vo
           {messages.title}
         </Text>
         {playbackError ? (
-          <InlineError message={messages.unplayable(playbackError.message)} />
+          <InlineError message={messages.getPlaybackError(playbackError.message)} />
         ) : (
           <View style={styles.player}>
             <VideoPlayer

@@ -30,15 +30,15 @@ export function CallButtons({ isCompact }: { isCompact: boolean }): ReactElement
   const { openUrl, hasFailed } = useExternalUrl();
   const [dialledNumber, setDialledNumber] = useState('');
 
-  function openDialer(number: string): void {
+  function openDialler(number: string): void {
     setDialledNumber(number);
     openUrl(createTelUrl(number));
   }
 
-  const shared = { isCompact, onPress: openDialer };
+  const shared = { isCompact, onPress: openDialler };
   return (
     <View style={styles.buttons}>
-      {hasFailed && <InlineError message={messages.getDialerError(dialledNumber)} />}
+      {hasFailed && <InlineError message={messages.getDiallerError(dialledNumber)} />}
       <View style={styles.services}>
         <ServiceButton icon={Siren} label={messages.police} number={EMERGENCY_NUMBERS.police} {...shared} />
         <ServiceButton
@@ -51,7 +51,7 @@ export function CallButtons({ isCompact }: { isCompact: boolean }): ReactElement
       {insurerPhone && (
         <Touchable
           aria-label={`${messages.insurer} ${insurerPhone}`}
-          onPress={() => openDialer(insurerPhone)}
+          onPress={() => openDialler(insurerPhone)}
           style={styles.insurer}
         >
           <Icon icon={Shield} />

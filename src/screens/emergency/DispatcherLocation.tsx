@@ -13,13 +13,13 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { useMessages } from '../../i18n/useMessages';
 import { SPACING } from '../../theme/metrics';
 
-type PositionStore = DriveSession['store'] | ReturnType<typeof useServices>['whereabouts']['store'];
+type PositionStore = DriveSession['store'] | ReturnType<typeof useServices>['locationMonitor']['store'];
 
 /** The prefecture and coordinates to read out; the last known ones, with their time, when there is no fix. */
 export function DispatcherLocation({ session }: { session: DriveSession | null }): ReactElement {
-  const { whereabouts } = useServices();
+  const { locationMonitor } = useServices();
   const messages = useMessages(emergencyMessages);
-  const store: PositionStore = session?.store ?? whereabouts.store;
+  const store: PositionStore = session?.store ?? locationMonitor.store;
   const position = useStore(store, (state) => state.position);
   const hasFix = useStore(store, (state) => state.hasFix);
   if (position) return <KnownLocation position={position} isFresh={hasFix} />;

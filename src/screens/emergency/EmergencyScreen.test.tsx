@@ -7,7 +7,7 @@ test.each([
   ['Police 110', 'tel:110'],
   ['Ambulance 119', 'tel:119'],
   ['Insurer accident line #8139', 'tel:%238139'],
-])('%s opens the dialer with %s', async (name, expectedUrl) => {
+])('%s opens the dialler with %s', async (name, expectedUrl) => {
   const { devices } = await renderScreen(<EmergencyScreen />, { settings: { insurerPhone: '#8139' } });
   fireEvent.press(screen.getByRole('button', { name }));
   expect(devices.externalApps.openedUrls).toEqual([expectedUrl]);
@@ -18,7 +18,7 @@ test('the insurer line is hidden when it is empty', async () => {
   expect(screen.queryByText('Insurer accident line')).toBeNull();
 });
 
-test('without a dialer the number is shown to dial from another phone', async () => {
+test('without a dialler the number is shown to dial from another phone', async () => {
   const { devices } = await renderScreen(<EmergencyScreen />);
   devices.externalApps.error = new Error('No app handles tel: URLs.');
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Police 110' })));

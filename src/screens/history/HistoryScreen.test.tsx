@@ -75,7 +75,7 @@ test('reaching the end of the list loads the next page', async () => {
   expect(getItemCount()).toBe(firstItemCount + 3);
 });
 
-test('acceptance check 12: after confirmation, the trip, its clips and their files are gone', async () => {
+test('acceptance check 12: a confirmed deletion leaves no record or file', async () => {
   const { storage, devices } = await renderHistory([{ clips: [{ at: 0.3 }, { at: 0.6 }] }]);
   requestDeletion();
   fireEvent.press(screen.getByText('Delete'));

@@ -10,7 +10,7 @@ import { createStyles } from '../../theme/createStyles';
 import { SPACING } from '../../theme/metrics';
 import { createTiming, DURATION_MS } from '../../theme/motion';
 import { useReducedMotion } from '../../theme/useReducedMotion';
-import { BUTTON_WIDTH_DP, getSwipeOutcome, isSideways } from './swipeRules';
+import { BUTTON_WIDTH_DP, getSwipeOutcome, isHorizontalDrag } from './swipeRules';
 
 interface SwipeToDeleteProps {
   children: ReactNode;
@@ -45,7 +45,8 @@ export function SwipeToDelete({
   const swipe = useMemo(
     () =>
       PanResponder.create({
-        onMoveShouldSetPanResponderCapture: (_, { dx, dy }) => isSideways(dx, dy) && (dx < 0 || restX < 0),
+        onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
+          isHorizontalDrag(dx, dy) && (dx < 0 || restX < 0),
         onPanResponderTerminationRequest: () => false,
         onPanResponderGrant: () => setIsDragging(true),
         onPanResponderMove: (_, { dx }) => translateX.setValue(Math.min(0, restX + dx)),

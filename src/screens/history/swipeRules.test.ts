@@ -1,4 +1,4 @@
-import { getSwipeOutcome, isSideways } from './swipeRules';
+import { getSwipeOutcome, isHorizontalDrag } from './swipeRules';
 
 test.each([
   [-39, 'close'],
@@ -14,5 +14,5 @@ test.each([
   [-10, 0, false],
   [-30, 20, false],
 ])('whether a drag of %i by %i dp is sideways: %s', (dx, dy, expected) => {
-  expect(isSideways(dx, dy)).toBe(expected);
+  expect(isHorizontalDrag(dx, dy)).toBe(expected);
 });

@@ -5,7 +5,7 @@ const MIN_DRAG_DP = 10;
 const FULL_SWIPE_DP = 200;
 
 /** False for a drag that the list should scroll with. */
-export function isSideways(dx: number, dy: number): boolean {
+export function isHorizontalDrag(dx: number, dy: number): boolean {
   return Math.abs(dx) > Math.max(MIN_DRAG_DP, 2 * Math.abs(dy));
 }
 

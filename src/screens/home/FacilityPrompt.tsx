@@ -4,7 +4,7 @@ import { useServices } from '../../app/ServicesContext';
 import { FacilitySheet } from '../advice/FacilitySheet';
 
 export function FacilityPrompt(): ReactElement | null {
-  const { whereabouts } = useServices();
-  const nearby = useStore(whereabouts.store, (state) => state.nearbyFacility);
-  return nearby && <FacilitySheet {...nearby} onClose={() => whereabouts.dismissFacility()} />;
+  const { locationMonitor } = useServices();
+  const nearby = useStore(locationMonitor.store, (state) => state.nearbyFacility);
+  return nearby && <FacilitySheet {...nearby} onClose={() => locationMonitor.dismissFacility()} />;
 }

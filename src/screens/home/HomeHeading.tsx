@@ -37,10 +37,10 @@ function RegionName({ region }: { region: Region }): ReactElement {
 
 /** The region and its slogan. Without a slogan, today's date heads the screen. */
 export function HomeHeading({ widthDp }: { widthDp: number }): ReactElement {
-  const { devices, slogans, whereabouts } = useServices();
+  const { devices, slogans, locationMonitor } = useServices();
   const messages = useMessages(homeMessages).slogan;
   const language = useLanguage();
-  const region = useStore(whereabouts.store, (state) => state.region);
+  const region = useStore(locationMonitor.store, (state) => state.region);
   const [hasSpeechFailed, setHasSpeechFailed] = useState(false);
   const slogan = region && getSlogan(region.code);
 

@@ -138,10 +138,10 @@ describe('the facility prompt', () => {
   const facility = facilities[0]!;
 
   test('appears beside a facility and closes with Not now', async () => {
-    const { devices, whereabouts } = await renderApp();
+    const { devices, locationMonitor } = await renderApp();
     await parkCar(devices, facility);
     await press('Not now');
-    expect(whereabouts.store.getState().nearbyFacility).toBeNull();
+    expect(locationMonitor.store.getState().nearbyFacility).toBeNull();
   });
 
   test('waits while another screen is in front', async () => {

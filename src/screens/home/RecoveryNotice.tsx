@@ -30,9 +30,9 @@ export function RecoveryNotice(): ReactElement | null {
   const lostClipCount = report.clips.filter((clip) => clip.state === 'failed').length;
   const keptClipCount = report.clips.length - lostClipCount;
   const sentences = [
-    report.tripIds.length > 0 && messages.tripsKept(report.tripIds.length),
-    keptClipCount > 0 && messages.clipsKept(keptClipCount),
-    lostClipCount > 0 && messages.clipsLost(lostClipCount),
+    report.tripIds.length > 0 && messages.getTripsKeptMessage(report.tripIds.length),
+    keptClipCount > 0 && messages.getClipsKeptMessage(keptClipCount),
+    lostClipCount > 0 && messages.getClipsLostMessage(lostClipCount),
   ];
   const tripId = report.clips.at(-1)?.tripId ?? report.tripIds.at(-1);
 

@@ -30,7 +30,7 @@ export function SloganBlock({ slogan, widthDp }: { slogan: Slogan; widthDp: numb
         </Text>
       )}
       <Text variant="caption" color="textSecondary">
-        {issuer ? `${messages.caption} · ${messages.issuedBy(issuer)}` : messages.caption}
+        {issuer ? `${messages.caption} · ${messages.getIssuerLabel(issuer)}` : messages.caption}
       </Text>
     </View>
   );

@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 import { useServices } from '../../app/ServicesContext';
-import type { WhereaboutsState } from '../../app/Whereabouts';
+import type { LocationMonitorState } from '../../app/LocationMonitor';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -23,7 +23,7 @@ const TALL_SCREEN_DP = 720;
 
 const GPS_ICONS = { ready: LocateFixed, searching: Locate, unavailable: LocateOff };
 
-function getGpsState({ isLocationAvailable, hasFix }: WhereaboutsState): keyof typeof GPS_ICONS {
+function getGpsState({ isLocationAvailable, hasFix }: LocationMonitorState): keyof typeof GPS_ICONS {
   if (!isLocationAvailable) return 'unavailable';
   return hasFix ? 'ready' : 'searching';
 }
@@ -32,10 +32,10 @@ function getGpsState({ isLocationAvailable, hasFix }: WhereaboutsState): keyof t
 export function StartDriveButton(): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { drive, whereabouts } = useServices();
+  const { drive, locationMonitor } = useServices();
   const { startDrive } = useMessages(commonMessages);
   const { gps } = useMessages(homeMessages);
-  const gpsState = useStore(whereabouts.store, getGpsState);
+  const gpsState = useStore(locationMonitor.store, getGpsState);
   const isStarting = useStore(drive.store, (state) => state.isStarting);
   const isTall = useWindowDimensions().height >= TALL_SCREEN_DP;
   const status = isStarting ? gps.starting : gps[gpsState];

@@ -7,7 +7,7 @@ const SMALLEST_SIZE = { fontSize: 24, lineHeight: 34 };
 /** A wave dash opens a slogan's subtitle, which starts a line of its own. */
 const SUBTITLE_START = /^[~〜～]/;
 
-export interface SloganLayout {
+interface SloganLayout {
   lines: string[];
   fontSize: number;
   lineHeight: number;

@@ -24,7 +24,7 @@ export function DriveSettings(): ReactElement {
       <SettingChoice
         name="followSensitivity"
         label={messages.sensitivity}
-        hint={messages.sensitivityHint(WARNING_GAPS_S[followSensitivity].toFixed(1))}
+        hint={messages.getSensitivityHint(WARNING_GAPS_S[followSensitivity].toFixed(1))}
         options={sensitivities.map((value) => ({ value, label: messages.sensitivities[value] }))}
       />
       <SettingChoice

@@ -25,12 +25,12 @@ interface GuideLineProps {
 export function GuideLine({ kind, label, valueText, y, onMove }: GuideLineProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const grabOffset = useRef(0);
+  const dragOffset = useRef(0);
   const color = kind === 'horizon' ? colors.accent : colors.text;
   const line = { x1: 0, x2: '100%', y1: HEIGHT / 2, y2: HEIGHT / 2 };
 
-  function grab(event: GestureResponderEvent): void {
-    grabOffset.current = y - event.nativeEvent.pageY;
+  function startDrag(event: GestureResponderEvent): void {
+    dragOffset.current = y - event.nativeEvent.pageY;
   }
 
   return (
@@ -46,8 +46,8 @@ export function GuideLine({ kind, label, valueText, y, onMove }: GuideLineProps)
       }
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={grab}
-      onResponderMove={(event) => onMove(event.nativeEvent.pageY + grabOffset.current)}
+      onResponderGrant={startDrag}
+      onResponderMove={(event) => onMove(event.nativeEvent.pageY + dragOffset.current)}
       style={[styles.row, { top: y - HEIGHT / 2 }]}
     >
       <View style={StyleSheet.absoluteFill}>

@@ -13,7 +13,7 @@ const STEPS: Step[] = ['safety', ...PERMISSION_ORDER];
 
 /** The first launch: the Safety notice, then each permission in turn. */
 export function OnboardingScreen({ onFinished }: { onFinished(): void }): ReactElement {
-  const { whereabouts } = useServices();
+  const { locationMonitor } = useServices();
   const isActive = useIsScreenActive();
   const [step, setStep] = useState<Step>('safety');
   const previousStep = STEPS[STEPS.indexOf(step) - 1];
@@ -22,7 +22,7 @@ export function OnboardingScreen({ onFinished }: { onFinished(): void }): ReactE
 
   function finishStep(): void {
     if (nextStep) return setStep(nextStep);
-    void whereabouts.refresh();
+    void locationMonitor.refresh();
     onFinished();
   }
 

@@ -31,7 +31,7 @@ export function PermissionRequest({ name, status, onRequest, onSkip }: Permissio
   const { width, height } = useWindowDimensions();
   const isPortrait = height > width;
   const stepIndex = PERMISSION_ORDER.indexOf(name);
-  const stepLabel = messages.step(stepIndex + 1, PERMISSION_ORDER.length);
+  const stepLabel = messages.getStepLabel(stepIndex + 1, PERMISSION_ORDER.length);
   useAnnouncement(`${stepLabel}, ${title}`);
   return (
     <Screen

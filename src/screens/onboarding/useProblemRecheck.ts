@@ -12,7 +12,7 @@ export function useProblemRecheck(
   initialProblem: PermissionProblem,
   onResolved: () => void,
 ): PermissionProblem {
-  const { devices, whereabouts } = useServices();
+  const { devices, locationMonitor } = useServices();
   const isActive = useIsScreenActive();
   const [problem, setProblem] = useState(initialProblem);
   const reportResolved = useEffectEvent(onResolved);
@@ -28,7 +28,7 @@ export function useProblemRecheck(
       if (isFinished) return;
       if (currentProblem) return setProblem(currentProblem);
       isFinished = true;
-      void whereabouts.refresh();
+      void locationMonitor.refresh();
       reportResolved();
     }
 
@@ -44,7 +44,7 @@ export function useProblemRecheck(
       cancelTimer();
       unsubscribe();
     };
-  }, [devices, initialProblem, isActive, whereabouts]);
+  }, [devices, initialProblem, isActive, locationMonitor]);
 
   return problem;
 }

@@ -35,7 +35,7 @@ export const states: ScreenshotState[] = [
     },
   },
   {
-    name: 'no-dialer-no-location',
+    name: 'no-dialler-no-location',
     isAlwaysDark: true,
     async act({ services, devices, tap }) {
       devices.externalApps.error = new Error('No app handles tel: URLs.');

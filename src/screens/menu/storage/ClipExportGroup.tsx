@@ -22,8 +22,10 @@ function ExportResult({ progress }: { progress: ExportProgress }): ReactElement 
   };
   return (
     <>
-      {progress.savedCount > 0 && <RowConfirmation message={messages.exported(progress.savedCount)} />}
-      {progress.failedCount > 0 && <RowError message={messages.exportFailed(progress.failedCount)} />}
+      {progress.savedCount > 0 && (
+        <RowConfirmation message={messages.getExportedMessage(progress.savedCount)} />
+      )}
+      {progress.failedCount > 0 && <RowError message={messages.getExportError(progress.failedCount)} />}
       {progress.status === 'permissionDenied' && (
         <RowError message={messages.exportDenied} action={settingsAction} />
       )}
@@ -39,7 +41,10 @@ export function ClipExportGroup({ clipCount }: { clipCount: number }): ReactElem
     <Group title={messages.exportHeading} footnote={messages.exportNote}>
       {progress?.status === 'running' ? (
         <Row
-          title={messages.exportProgress(progress.savedCount + progress.failedCount + 1, progress.totalCount)}
+          title={messages.getExportProgress(
+            progress.savedCount + progress.failedCount + 1,
+            progress.totalCount,
+          )}
           trailing={
             <Text weight="600" color="accent">
               {messages.stopExport}

@@ -14,7 +14,7 @@ export function DamageNotice({ locations }: { locations: string[] }): ReactEleme
       icon={TriangleAlert}
       tone="caution"
       title={messages.damagedTitle}
-      message={messages.damagedMessage(locations.length)}
+      message={messages.getDamagedMessage(locations.length)}
     >
       {locations.includes(KEYS.settings) && (
         <Text variant="callout" weight="500">

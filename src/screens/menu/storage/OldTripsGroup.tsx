@@ -69,21 +69,21 @@ export function OldTripsGroup(): ReactElement {
           <Row
             title={messages.deleteOld}
             titleColor="danger"
-            value={messages.trips(tripCount)}
+            value={messages.getTripCount(tripCount)}
             trailing={null}
             isDisabled={tripCount === 0}
             onPress={() => setDeletion({ status: 'confirming', cutoffIso, tripCount })}
           />
           {deletion?.status === 'deleted' && (
-            <RowConfirmation message={messages.deleted(deletion.tripCount)} />
+            <RowConfirmation message={messages.getDeletedMessage(deletion.tripCount)} />
           )}
         </View>
       </Group>
       {deletion && (
         <ConfirmSheet
           isVisible={deletion.status !== 'cancelled' && deletion.status !== 'deleted'}
-          title={messages.deleteTitle(deletion.tripCount)}
-          message={messages.deleteMessage(formatDate(deletion.cutoffIso, language))}
+          title={messages.getDeleteTitle(deletion.tripCount)}
+          message={messages.getDeleteMessage(formatDate(deletion.cutoffIso, language))}
           errorMessage={deletion.status === 'failed' ? messages.deleteFailed : null}
           isBusy={deletion.status === 'deleting'}
           onConfirm={() => void deleteTrips(deletion)}

@@ -18,8 +18,8 @@ export function UsageSummary({ usage }: { usage: StorageUsage }): ReactElement {
   const { colors } = useTheme();
   const messages = useMessages(storageMessages);
   const parts = [
-    { label: messages.clips(usage.clipCount), sizeBytes: usage.clipBytes, color: colors.accent },
-    { label: messages.trips(usage.tripCount), sizeBytes: usage.routeBytes, color: colors.outline },
+    { label: messages.getClipCount(usage.clipCount), sizeBytes: usage.clipBytes, color: colors.accent },
+    { label: messages.getTripCount(usage.tripCount), sizeBytes: usage.routeBytes, color: colors.outline },
   ];
   const usedBytes = usage.clipBytes + usage.routeBytes;
   return (
@@ -32,7 +32,7 @@ export function UsageSummary({ usage }: { usage: StorageUsage }): ReactElement {
           {formatBytes(usedBytes)}
         </Text>
         <Text variant="callout" color="textSecondary">
-          {messages.free(formatBytes(usage.freeBytes))}
+          {messages.getFreeSpaceLabel(formatBytes(usage.freeBytes))}
         </Text>
       </View>
       <View aria-hidden style={styles.bar}>

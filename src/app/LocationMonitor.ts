@@ -17,7 +17,7 @@ const TICK_INTERVAL_MS = 1_000;
 /** A prefecture needs no precise fix, such as the first one indoors, but a cached one may be from elsewhere. */
 const MAX_REGION_FIX_AGE_MS = 60_000;
 
-export interface WhereaboutsState {
+export interface LocationMonitorState {
   /** The last accepted fix, which is out of date unless `hasFix`. */
   position: LocationFix | null;
   hasFix: boolean;
@@ -33,8 +33,8 @@ export interface WhereaboutsState {
 const WITHOUT_FIX = { hasFix: false, nearbyFacility: null, isLocked: false };
 
 /** Follows the phone's position outside a drive, while the app is in front. */
-export class Whereabouts {
-  readonly store = createStore<WhereaboutsState>(() => ({
+export class LocationMonitor {
+  readonly store = createStore<LocationMonitorState>(() => ({
     ...WITHOUT_FIX,
     position: null,
     isLocationAvailable: false,
@@ -157,7 +157,7 @@ export class Whereabouts {
     });
   }
 
-  private findNewFacility(position: LocationFix | null): WhereaboutsState['nearbyFacility'] {
+  private findNewFacility(position: LocationFix | null): LocationMonitorState['nearbyFacility'] {
     const nearby = position && findNearbyFacility(position);
     return nearby && !this.dismissedFacilityNames.has(nearby.facility.name) ? nearby : null;
   }

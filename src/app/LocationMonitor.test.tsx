@@ -21,8 +21,8 @@ async function launchAt({ lat, lon }: Coordinates, speedKmh = 0) {
 }
 
 test('the region is resolved from the first fixes', async () => {
-  const { whereabouts } = await launchAt(SHIZUOKA);
-  expect(whereabouts.store.getState().region?.code).toBe('JP-22');
+  const { locationMonitor } = await launchAt(SHIZUOKA);
+  expect(locationMonitor.store.getState().region?.code).toBe('JP-22');
 });
 
 test('the slogan is spoken once for each launch', async () => {
@@ -37,25 +37,25 @@ test.each([
   [4, false],
   [6, true],
 ])('at %i km/h isLocked is %s', async (speedKmh, expected) => {
-  const { whereabouts } = await launchAt(SHIZUOKA, speedKmh);
-  expect(whereabouts.store.getState().isLocked).toBe(expected);
+  const { locationMonitor } = await launchAt(SHIZUOKA, speedKmh);
+  expect(locationMonitor.store.getState().isLocked).toBe(expected);
 });
 
 test('a facility is offered while parked at it', async () => {
-  const { whereabouts } = await launchAt(FACILITY);
-  expect(whereabouts.store.getState().nearbyFacility?.facility.id).toBe(FACILITY.id);
+  const { locationMonitor } = await launchAt(FACILITY);
+  expect(locationMonitor.store.getState().nearbyFacility?.facility.id).toBe(FACILITY.id);
 });
 
 test('a facility is not offered while moving', async () => {
-  const { whereabouts } = await launchAt(FACILITY, 30);
-  expect(whereabouts.store.getState().nearbyFacility).toBeNull();
+  const { locationMonitor } = await launchAt(FACILITY, 30);
+  expect(locationMonitor.store.getState().nearbyFacility).toBeNull();
 });
 
 test('a dismissed facility is not offered again', async () => {
-  const { devices, whereabouts } = await launchAt(FACILITY);
-  whereabouts.dismissFacility();
+  const { devices, locationMonitor } = await launchAt(FACILITY);
+  locationMonitor.dismissFacility();
   await devices.clock.advanceBy(5000);
-  expect(whereabouts.store.getState().nearbyFacility).toBeNull();
+  expect(locationMonitor.store.getState().nearbyFacility).toBeNull();
 });
 
 test('location is released in the background', async () => {
@@ -73,12 +73,12 @@ test('a drive is the only user of location while it runs', async () => {
 });
 
 test('after a drive that ends without a fix, the position is the last one of the drive', async () => {
-  const { car, devices, drive, whereabouts } = await launchAt(SHIZUOKA, 72);
+  const { car, devices, drive, locationMonitor } = await launchAt(SHIZUOKA, 72);
   await drive.requestStart();
   await devices.clock.advanceBy(20_000);
   car.hasFixes = false;
   await Promise.all([drive.store.getState().session!.stop(), devices.clock.advanceBy(2000)]);
-  expect(getDistanceM(whereabouts.store.getState().position!, SHIZUOKA)).toBeGreaterThan(450);
+  expect(getDistanceM(locationMonitor.store.getState().position!, SHIZUOKA)).toBeGreaterThan(450);
 });
 
 describe('a drive that ends without a fix', () => {
@@ -99,8 +99,8 @@ describe('a drive that ends without a fix', () => {
     { speedKmh: 60, waitS: 32, expected: false },
     { speedKmh: 0, waitS: 2, expected: false },
   ])('at $speedKmh km/h has isLocked $expected after $waitS s', async ({ speedKmh, waitS, expected }) => {
-    const { devices, whereabouts } = await endDriveWithoutFix(speedKmh);
+    const { devices, locationMonitor } = await endDriveWithoutFix(speedKmh);
     await devices.clock.advanceBy(waitS * 1000);
-    expect(whereabouts.store.getState().isLocked).toBe(expected);
+    expect(locationMonitor.store.getState().isLocked).toBe(expected);
   });
 });
