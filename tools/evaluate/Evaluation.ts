@@ -7,7 +7,7 @@ export interface Result {
   subject: string;
   metric: string;
   measured: string;
-  /** What the specification's rules give when taken literally. */
+  /** What the plain rule gives, without tracking or filtering. */
   baseline?: string;
   /** Absent for a figure that is only reported. */
   target?: {
