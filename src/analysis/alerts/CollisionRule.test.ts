@@ -86,3 +86,38 @@ test('is silent in a junction turn', () => {
     isAlerting(createLead(10, { closingSpeedMps: 7 }), createEgo({ speedMps: 7, yawRateRadps: 0.3 })),
   ).toBe(false);
 });
+
+describe('without motion data', () => {
+  const createTownEgo = (speedMps: number | null) => createEgo({ speedMps, longitudinalAccelMps2: null });
+
+  test.each([
+    [30, false],
+    [29, true],
+  ])(
+    'at 50 km/h, waits while a firm stop still fits: a stopped car at %d m alerts: %s',
+    (distanceM, expected) => {
+      expect(isAlerting(createLead(distanceM, { closingSpeedMps: 14 }), createTownEgo(14))).toBe(expected);
+    },
+  );
+
+  test('does not wait as long for a moving lead', () => {
+    expect(isAlerting(createLead(30, { closingSpeedMps: 14 }), createTownEgo(25))).toBe(true);
+  });
+
+  test.each([
+    [19.5, false],
+    [18.5, true],
+  ])(
+    'and without a speed, waits while gentle braking suffices: a car at %d m alerts: %s',
+    (distanceM, expected) => {
+      expect(isAlerting(createLead(distanceM, { closingSpeedMps: 9 }), createTownEgo(null))).toBe(expected);
+    },
+  );
+
+  test.each([
+    [14.5, false],
+    [14.2, true],
+  ])('stops waiting 1.6 s before contact: a stopped car at %d m alerts: %s', (distanceM, expected) => {
+    expect(isAlerting(createLead(distanceM, { closingSpeedMps: 8 }), createTownEgo(8))).toBe(expected);
+  });
+});

@@ -3,6 +3,7 @@ import { isStopped } from '../vision/isStopped';
 import type { Visibility } from '../vision/RoadObservation';
 import type { TrackedVehicle } from '../vision/tracking/TrackedVehicle';
 import { advanceApproach, type Approach, getRequiredDecelerationMps2 } from './approachKinematics';
+import { mayBeBrakingUnmeasured } from './mayBeBrakingUnmeasured';
 
 const CAMERA_TO_BUMPER_M = 1.5;
 /** The alert sounds when a driver who takes this long to react would have to brake this hard (0.5 g). */
@@ -22,9 +23,6 @@ const MAX_BRAKING_JITTER = 0.055;
 const MIN_BRAKING_MPS2 = 1;
 /** A driver who already brakes at this fraction of what is needed is stopping, and only has to press on. */
 const SUFFICIENT_BRAKING_RATIO = 0.6;
-/** The range shows our braking a second late, so while this much time remains, its first sign is enough. */
-const LAGGED_BRAKING_RATIO = 0.25;
-const MIN_LAGGED_BRAKING_TIME_S = 1.5;
 
 /** Slower approaches are queueing and parking. */
 const MIN_CLOSING_SPEED_MPS = 2.5;
@@ -52,12 +50,11 @@ function describeApproach(lead: TrackedVehicle, ego: EgoState, visibility: Visib
 function isStoppingShort(lead: TrackedVehicle, ego: EgoState, approach: Approach): boolean {
   const reliefMps2 =
     -(ego.longitudinalAccelMps2 ?? 0) + RANGE_LAG_FACTOR * Math.max(0, lead.accelerationMps2);
-  const hasTime = approach.gapM > MIN_LAGGED_BRAKING_TIME_S * approach.closingSpeedMps;
-  const ratio =
-    ego.longitudinalAccelMps2 === null && hasTime ? LAGGED_BRAKING_RATIO : SUFFICIENT_BRAKING_RATIO;
   const leadDecelerationMps2 = approach.leadDecelerationMps2 / RANGE_LAG_FACTOR;
-  const requiredMps2 = getRequiredDecelerationMps2({ ...approach, leadDecelerationMps2 });
-  return reliefMps2 >= Math.max(MIN_BRAKING_MPS2, ratio * requiredMps2);
+  const measuredApproach = { ...approach, leadDecelerationMps2 };
+  if (ego.longitudinalAccelMps2 === null && mayBeBrakingUnmeasured(measuredApproach, reliefMps2)) return true;
+  const requiredMps2 = getRequiredDecelerationMps2(measuredApproach);
+  return reliefMps2 >= Math.max(MIN_BRAKING_MPS2, SUFFICIENT_BRAKING_RATIO * requiredMps2);
 }
 
 /** True when, if the lead stays on our path, only prompt and hard braking avoids it. */

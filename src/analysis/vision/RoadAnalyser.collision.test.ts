@@ -86,6 +86,42 @@ describe.each([
   });
 });
 
+describe('with GPS but no motion data', () => {
+  /** The car stands where braking at `stopMps2` from 6 s on ends with 2.5 m between the bumpers. */
+  function approachQueue(speedKmh: number, stopMps2: number, brakingMps2: number) {
+    const speedMps = speedKmh / 3.6;
+    const startDistanceM = 6 * speedMps + speedMps ** 2 / (2 * stopMps2) + 4;
+    const collisionTimesS = SEEDS.map(
+      (seed) =>
+        simulateTraffic({
+          seed,
+          speedKmh,
+          hasMotion: false,
+          durationS: 14,
+          drive: ({ timeS }) => ({ accelMps2: timeS >= 6 ? -brakingMps2 : 0 }),
+          placeVehicles: ({ travelledM }) => [placeCar(startDistanceM - travelledM)],
+        }).collisionTimesS[0] ?? Infinity,
+    );
+    return { collisionTimesS, contactS: startDistanceM / speedMps };
+  }
+
+  test.each([
+    [40, 2.3],
+    [50, 2.5],
+  ])('is silent through a firm stop from %d km/h at %d m/s²', (speedKmh, brakingMps2) => {
+    const { collisionTimesS } = approachQueue(speedKmh, brakingMps2, brakingMps2);
+    expect(collisionTimesS.filter(Number.isFinite)).toEqual([]);
+  });
+
+  test.each([30, 40, 50])(
+    'alerts 1.4 s before contact when the driver does not brake at %d km/h',
+    (speedKmh) => {
+      const { collisionTimesS, contactS } = approachQueue(speedKmh, 2.3, 0);
+      expect(contactS - Math.max(...collisionTimesS)).toBeGreaterThanOrEqual(1.4);
+    },
+  );
+});
+
 test('alerts for a stopped car that the lead reveals by swerving', () => {
   const { collisionTimesS } = simulateTraffic({
     speedKmh: 54,
