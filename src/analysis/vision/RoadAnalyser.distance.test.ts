@@ -28,6 +28,21 @@ describe('distance', () => {
     expect(measureError(15, { placeVehicles: () => [placeCar(15, { size })] })).toBeLessThan(0.1);
   });
 
+  test.each(['truck', 'car'] as const)(
+    'is within 15%% for a box lorry that the detector calls a %s, without a calibration',
+    (vehicleClass) => {
+      const size = { ...VEHICLE_SIZES.truck, vehicleClass };
+      const placeVehicles = () => [placeCar(20, { size })];
+      expect(measureError(20, { calibration: null, hasMotion: false, placeVehicles })).toBeLessThan(0.15);
+    },
+  );
+
+  test("is within 5% for a kei van that has a lorry's shape but not its height, without a calibration", () => {
+    const size = { ...VEHICLE_SIZES.kei, heightM: 1.95 };
+    const placeVehicles = () => [placeCar(15, { size })];
+    expect(measureError(15, { calibration: null, hasMotion: false, placeVehicles })).toBeLessThan(0.05);
+  });
+
   test('is within 15% for a motorcycle that the detector calls a car, without a calibration', () => {
     const size = { ...VEHICLE_SIZES.motorcycle, vehicleClass: 'car' as const };
     expect(
