@@ -1,4 +1,5 @@
 import type { EgoState } from '../motion/EgoState';
+import type { TrackedVehicle } from '../vision/tracking/TrackedVehicle';
 import { DepartureRule } from './DepartureRule';
 import { createEgo, createLead } from './testing/createRuleInputs';
 
@@ -13,13 +14,14 @@ function findNoticeTimesS({
   durationS = 1,
   getEgo = (() => STOPPED) as (timeS: number) => EgoState,
   lead = {},
+  getNeighbours = (() => []) as (timeS: number) => TrackedVehicle[],
 }) {
   const rule = new DepartureRule();
   return Array.from({ length: 120 }, (_, index) => index * FRAME_PERIOD_S).filter((timeS) => {
     const progress = Math.min(1, Math.max(0, timeS - 2) / durationS);
     const closingSpeedMps = progress > 0 && progress < 1 ? -2 : 0;
     const vehicle = createLead(distanceM / (1 - shrinkage * progress), { closingSpeedMps, ...lead });
-    return rule.update(vehicle, getEgo(timeS), FRAME_PERIOD_S);
+    return rule.update(vehicle, [vehicle, ...getNeighbours(timeS)], getEgo(timeS), FRAME_PERIOD_S);
   });
 }
 
@@ -72,4 +74,35 @@ test('is silent for a vehicle that never stood', () => {
 
 test('is silent for an unreliable lead', () => {
   expect(findNoticeTimesS({ lead: { isReliable: false } })).toEqual([]);
+});
+
+describe('while a vehicle beside us gets nearer from 4 s to 4.5 s', () => {
+  const findDelayedTimesS = (neighbour = {}, longitudinalAccelMps2: number | null = null) =>
+    findNoticeTimesS({
+      shrinkage: 0.21,
+      getEgo: () => ({ ...STOPPED, longitudinalAccelMps2 }),
+      getNeighbours: (timeS) =>
+        timeS >= 4 && timeS <= 4.5
+          ? [createLead(10, { id: 2, offsetM: -3, closingSpeedMps: 2, ...neighbour })]
+          : [],
+    });
+
+  test('waits another 2 s for GPS to show that we follow', () => {
+    expect(findDelayedTimesS()).toEqual([6.5]);
+  });
+
+  test('does not wait when motion data shows that we are at rest', () => {
+    expect(findDelayedTimesS({}, 0)).toEqual([5]);
+  });
+
+  test.each([
+    ['on the right, where traffic is oncoming', { offsetM: 3 }],
+    ['faster than we can have become', { closingSpeedMps: 6 }],
+    ['within the noise of its speed', { closingSpeedSigmaMps: 1.1 }],
+    ['crossing', { offsetRateMps: 1 }],
+    ['beyond the junction', { distanceM: 25 }],
+    ['partly hidden', { isOccluded: true }],
+  ])('does not wait when it is %s', (_, neighbour) => {
+    expect(findDelayedTimesS(neighbour)).toEqual([5]);
+  });
 });

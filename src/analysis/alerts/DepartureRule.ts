@@ -2,6 +2,7 @@ import type { EgoState } from '../motion/EgoState';
 import { KMH_PER_MPS } from '../units';
 import { isStopped } from '../vision/isStopped';
 import type { TrackedVehicle } from '../vision/tracking/TrackedVehicle';
+import { isBeingPassed } from './isBeingPassed';
 
 const MAX_SPEED_MPS = 1 / KMH_PER_MPS;
 /** The lead has departed when its box shrinks by this fraction within this time. */
@@ -36,7 +37,7 @@ export class DepartureRule {
   private sinceDepartureS: number | null = null;
 
   /** Returns true on one frame for each departure that the driver has not followed. */
-  update(lead: TrackedVehicle | null, ego: EgoState, elapsedS: number): boolean {
+  update(lead: TrackedVehicle | null, vehicles: TrackedVehicle[], ego: EgoState, elapsedS: number): boolean {
     if (!isStopped(ego) || (ego.speedMps ?? 0) >= MAX_SPEED_MPS) {
       this.watchLead(null);
       return false;
@@ -46,6 +47,8 @@ export class DepartureRule {
       return false;
     }
     this.sinceDepartureS += elapsedS;
+    // Without motion data, only a lagging GPS speed can confirm that we follow, so it is given more time.
+    if (ego.longitudinalAccelMps2 === null && vehicles.some(isBeingPassed)) this.sinceDepartureS = 0;
     if (this.sinceDepartureS < RESPONSE_TIME_S) return false;
     const isBlocked =
       lead !== null && isStanding(lead) && lead.distanceM < this.standingDistanceM + MAX_CREEP_M;

@@ -22,6 +22,7 @@ export class VehicleAlertRules {
 
   update(
     lead: TrackedVehicle | null,
+    vehicles: TrackedVehicle[],
     ego: EgoState,
     visibility: Visibility,
     elapsedS: number,
@@ -30,7 +31,7 @@ export class VehicleAlertRules {
       isFollowingTooClose: this.following.update(lead, ego, elapsedS),
       isScoredCloseFollow: this.scoredFollowing.update(lead, ego, elapsedS),
       isCollisionImminent: this.collision.update(lead, ego, visibility, elapsedS),
-      hasLeadDeparted: this.departure.update(lead, ego, elapsedS),
+      hasLeadDeparted: this.departure.update(lead, vehicles, ego, elapsedS),
     };
   }
 }

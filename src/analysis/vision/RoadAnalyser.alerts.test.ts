@@ -87,6 +87,12 @@ describe('is silent for', () => {
     expect(simulateTraffic({ speedKmh: 60, durationS: 300, placeVehicles }).alertTimesS).toEqual([]);
   });
 
+  test('a box lorry at a 1.25 s gap, without a calibration', () => {
+    const placeVehicles = () => [placeCar((1.25 * 60) / 3.6, { size: VEHICLE_SIZES.truck })];
+    const traffic = { calibration: null, hasMotion: false, speedKmh: 60, durationS: 10, placeVehicles };
+    expect(findAlertTimesS(traffic)).toEqual([]);
+  });
+
   test('adjacent lanes in a 125 m bend', () => {
     const placeVehicles = ({ timeS }) => [
       placeCarInBend(50 - ((8 * timeS) % 50), -3.3, BEND_RADIUS_M),
@@ -141,6 +147,21 @@ describe('is silent for', () => {
       vehicle: { speedLagMs: 2000 },
       drive: ({ timeS }) => ({ accelMps2: timeS >= 7.5 ? 1.5 : 0 }),
       placeVehicles: ({ timeS, travelledM }) => [placeCar(5 + getPullAwayM(timeS, 6, 1.5) - travelledM)],
+    };
+    expect(findAlertTimesS(traffic)).toEqual([]);
+  });
+
+  test('a driver who follows promptly past a parked car, without motion data', () => {
+    const traffic: Traffic = {
+      speedKmh: 0,
+      durationS: 14,
+      hasMotion: false,
+      vehicle: { speedLagMs: 2000 },
+      drive: ({ timeS }) => ({ accelMps2: timeS >= 7.5 ? 1.5 : 0 }),
+      placeVehicles: ({ timeS, travelledM }) => [
+        placeCar(5 + getPullAwayM(timeS, 6, 1.5) - travelledM),
+        placeCar(12 - travelledM, { leftM: 3 }),
+      ],
     };
     expect(findAlertTimesS(traffic)).toEqual([]);
   });

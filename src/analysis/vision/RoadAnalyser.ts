@@ -75,7 +75,7 @@ export class RoadAnalyser {
         timeGapS: getTimeGapS(lead, ego),
       },
       visibility,
-      ...this.rules.update(lead, ego, visibility, elapsedS),
+      ...this.rules.update(lead, this.tracker.tracks, ego, visibility, elapsedS),
     };
     return this.lastObservation;
   }
