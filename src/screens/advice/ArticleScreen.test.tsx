@@ -72,7 +72,7 @@ test('disables the sources while offline', async () => {
 });
 
 test('says so when an article has no source', async () => {
-  await renderScreen(<ArticleScreen articleId="misted-windows" />);
+  await renderScreen(<ArticleScreen articleId="lost-key" />);
   expect(screen.getByText(/not been compared with official guidance/)).toBeOnTheScreen();
 });
 
