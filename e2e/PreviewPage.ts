@@ -7,7 +7,7 @@ import type { Clip, TripRecord } from '../src/storage/recordSchemas';
 /** The browser preview: the app in its frame, and the panel beside it. */
 export class PreviewPage {
   readonly app: FrameLocator;
-  /** One item for each thing said, newest first. */
+  /** One item for each utterance, newest first. */
   readonly captions: Locator;
 
   constructor(readonly page: Page) {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import type { Vector3 } from '../../devices/MotionSensor';
 import type { TestDrive } from './startTestDrive';
 
-/** One thing that happens to a running drive. fast-check prints `description` in a counterexample. */
+/** One input to a running drive. fast-check prints `description` in a counterexample. */
 export interface DriveCommand {
   description: unknown[];
   apply(drive: TestDrive): unknown;

@@ -23,7 +23,7 @@ export function ArticleScreen({ articleId }: { articleId: string }): ReactElemen
   const language = useLanguage();
   const article = getArticle(articleId);
   const { firstAction, steps, warnings } = article.body[language];
-  // When the first thing to do is to dial, nobody should have to scroll for the button.
+  // When the first step is to dial, nobody should have to scroll for the button.
   const urgentCall = article.calls.find(
     ({ contact }) => contact !== 'insurer' && firstAction.includes(CONTACT_NUMBERS[contact]),
   );

@@ -73,7 +73,6 @@ export function HistoryScreen(): ReactElement {
               />
             )
           }
-          initialNumToRender={12}
           windowSize={7}
           onEndReached={() => pager.hasMore && setPageCount(pageCount + 1)}
           onScrollBeginDrag={() => setOpenTripId(null)}
